@@ -1,0 +1,46 @@
+/** Prefixes of packages that are published as ES modules or untranspiled source. */
+const TRANSFORMED_PACKAGES = [
+  '@bam.tech',
+  '@dr.pogodin',
+  '@expo',
+  '@notifee',
+  '@react-native',
+  '@react-navigation',
+  '@reduxjs',
+  '@shopify',
+  'expo',
+  'immer',
+  'lucide-react-native',
+  'p-queue',
+  'p-timeout',
+  'react-native',
+  'react-redux',
+  'standard-navigation',
+  'uuid',
+];
+
+const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+
+/** Rules, storage and the store import no React Native module, so they run on plain Node. */
+const nodeProject = {
+  displayName: 'node',
+  testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
+  testPathIgnorePatterns: ['<rootDir>/src/services/'],
+  transformIgnorePatterns,
+};
+
+function createPlatformProject(platform) {
+  return {
+    displayName: platform,
+    preset: `jest-expo/${platform}`,
+    resolver: 'react-native-worklets/jest/resolver',
+    testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
+    transform: { '\\.mjs$': 'babel-jest' },
+    transformIgnorePatterns,
+  };
+}
+
+module.exports = {
+  projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  testTimeout: 120_000,
+};

@@ -1,0 +1,50 @@
+import dayjs from 'dayjs';
+import utcPlugin from 'dayjs/plugin/utc';
+import type { LocalDate, LocalMonth, TimeOfDay } from '../types/time';
+import { countDaysBetween, joinDateAndTime } from './localDates';
+
+dayjs.extend(utcPlugin);
+
+const RELATIVE_DAY_LABELS = new Map([
+  [-1, 'Yesterday'],
+  [0, 'Today'],
+  [1, 'Tomorrow'],
+]);
+
+/** Formats a wall-clock string with a dayjs `pattern`, independently of the device's time zone. */
+export function formatWallClock(value: string, pattern: string): string {
+  return dayjs.utc(value).format(pattern);
+}
+
+/** "18:00" or "6:00 PM" */
+export function formatTimeOfDay(time: TimeOfDay, is24Hour: boolean): string {
+  return is24Hour ? time : formatWallClock(joinDateAndTime('1970-01-01', time), 'h:mm A');
+}
+
+/** "January 2027" */
+export function formatMonth(month: LocalMonth): string {
+  return formatWallClock(month, 'MMMM YYYY');
+}
+
+function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {
+  return firstDate.slice(0, 4) === secondDate.slice(0, 4);
+}
+
+/** "14 Jan", with the year when it differs from that of `today`. */
+export function formatShortDate(date: LocalDate, today: LocalDate): string {
+  return formatWallClock(date, isSameYear(date, today) ? 'D MMM' : 'D MMM YYYY');
+}
+
+/** "Thursday, 14 January", with the year when it differs from that of `today`. */
+export function formatLongDate(date: LocalDate, today: LocalDate): string {
+  return formatWallClock(date, isSameYear(date, today) ? 'dddd, D MMMM' : 'dddd, D MMMM YYYY');
+}
+
+/** "Yesterday", "Today" or "Tomorrow". Any other date is formatted by `formatOtherDate`. */
+export function formatRelativeDate(
+  date: LocalDate,
+  today: LocalDate,
+  formatOtherDate = formatShortDate,
+): string {
+  return RELATIVE_DAY_LABELS.get(countDaysBetween(today, date)) ?? formatOtherDate(date, today);
+}
