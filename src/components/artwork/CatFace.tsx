@@ -1,0 +1,32 @@
+import { memo } from 'react';
+import type { Coat } from '../../types/cat';
+import { ArtworkCanvas } from './ArtworkCanvas';
+import { COAT_PALETTES } from './coats';
+import type { Expression } from './expressions';
+import { Head } from './layers/Head';
+import { createCirclePath } from './pathData';
+import { Shape } from './Shape';
+
+const BACKGROUND_PATH = createCirclePath(70, 70, 70);
+
+interface CatFaceProps {
+  coat: Coat;
+  expression?: Expression;
+  size: number;
+}
+
+/** The round avatar: a cat's head on its coat's background color. */
+export const CatFace = memo(function CatFaceArtwork({
+  coat,
+  expression = 'neutral',
+  size,
+}: CatFaceProps) {
+  const palette = COAT_PALETTES[coat];
+
+  return (
+    <ArtworkCanvas size={size} viewBoxSize={140}>
+      <Shape d={BACKGROUND_PATH} fill={palette.background} />
+      <Head palette={palette} expression={expression} transform="translate(10 9)" />
+    </ArtworkCanvas>
+  );
+});

@@ -1,0 +1,36 @@
+import { memo } from 'react';
+import type { Coat } from '../../types/cat';
+import { ArtworkCanvas } from './ArtworkCanvas';
+import { COAT_PALETTES } from './coats';
+import type { Expression } from './expressions';
+import { Body } from './layers/Body';
+import { Head } from './layers/Head';
+
+interface SittingCatProps {
+  coat: Coat;
+  expression?: Expression;
+  size: number;
+  /** Closes the eyes and keeps the mouth of `expression`. The caller controls the timing. */
+  isBlinking?: boolean;
+}
+
+export const SittingCat = memo(function SittingCatArtwork({
+  coat,
+  expression = 'neutral',
+  size,
+  isBlinking = false,
+}: SittingCatProps) {
+  const palette = COAT_PALETTES[coat];
+
+  return (
+    <ArtworkCanvas size={size} viewBoxSize={200}>
+      <Body palette={palette} />
+      <Head
+        palette={palette}
+        expression={expression}
+        isBlinking={isBlinking}
+        transform="translate(34 -6) scale(1.1) rotate(-5 60 70)"
+      />
+    </ArtworkCanvas>
+  );
+});

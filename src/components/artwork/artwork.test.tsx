@@ -1,0 +1,111 @@
+import { isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
+import { ClipPath, G, Path, Svg } from 'react-native-svg';
+import { COATS } from '../../types/cat';
+import { MOODS } from '../../types/session';
+import { STICKER_KEYS } from '../../types/sticker';
+import { CatFace } from './CatFace';
+import { COAT_PALETTES } from './coats';
+import { Mouth } from './layers/Mouth';
+import { SittingCat } from './SittingCat';
+import { StickerBadge } from './StickerBadge';
+import { ToyIcon } from './ToyIcon';
+
+const GRAY_PATTERN = /^rgb\((\d+), \1, \1\)$/;
+const MAX_FACE_PATH_COUNT = 15;
+
+function getPropValues(type, propName, root = screen.UNSAFE_root) {
+  return root
+    .findAllByType(type)
+    .map(element => element.props[propName])
+    .filter(Boolean);
+}
+
+function getRenderedColors() {
+  return [...getPropValues(Path, 'fill'), ...getPropValues(Path, 'stroke')].filter(
+    paint => paint !== 'none',
+  );
+}
+
+function getMouthPaths() {
+  return getPropValues(Path, 'd', screen.UNSAFE_getByType(Mouth));
+}
+
+it.each([
+  ['CatFace', <CatFace coat="tabby" size={40} />],
+  ['SittingCat', <SittingCat coat="tabby" size={40} />],
+  ['ToyIcon', <ToyIcon toy="wand" size={40} />],
+  ['StickerBadge', <StickerBadge stickerKey="nightOwl" size={40} />],
+])('hides %s from screen readers', (_name, element) => {
+  render(element);
+
+  expect(isHiddenFromAccessibility(screen.UNSAFE_getByType(Svg))).toBe(true);
+});
+
+describe('CatFace', () => {
+  it('draws a different face for each expression', () => {
+    const expressions = ['neutral', ...MOODS];
+
+    const faces = expressions.map(expression => {
+      render(<CatFace coat="tabby" expression={expression} size={40} />);
+      return getPropValues(Path, 'd').join();
+    });
+
+    expect(new Set(faces).size).toBe(expressions.length);
+  });
+
+  it('clips each instance with its own clip id', () => {
+    render(
+      <>
+        <CatFace coat="calico" size={40} />
+        <CatFace coat="calico" size={40} />
+      </>,
+    );
+
+    const [firstId, secondId] = getPropValues(ClipPath, 'id');
+    expect(firstId).not.toBe(secondId);
+    expect(getPropValues(G, 'clipPath')).toEqual([`url(#${firstId})`, `url(#${secondId})`]);
+  });
+
+  it.each(COATS)(`draws the %s coat with at most ${MAX_FACE_PATH_COUNT} paths`, coat => {
+    render(<CatFace coat={coat} expression="zoomies" size={40} />);
+
+    expect(screen.UNSAFE_getAllByType(Path).length).toBeLessThanOrEqual(MAX_FACE_PATH_COUNT);
+  });
+});
+
+describe('SittingCat', () => {
+  it('shows the irises by default', () => {
+    render(<SittingCat coat="ginger" size={120} />);
+
+    expect(getRenderedColors()).toContain(COAT_PALETTES.ginger.iris);
+  });
+
+  it('hides the irises while blinking', () => {
+    render(<SittingCat coat="ginger" size={120} isBlinking />);
+
+    expect(getRenderedColors()).not.toContain(COAT_PALETTES.ginger.iris);
+  });
+
+  it.each(MOODS)('keeps the %s mouth while blinking', mood => {
+    render(<SittingCat coat="ginger" expression={mood} size={120} />);
+    const expectedPaths = getMouthPaths();
+
+    screen.rerender(<SittingCat coat="ginger" expression={mood} size={120} isBlinking />);
+
+    expect(getMouthPaths()).toEqual(expectedPaths);
+  });
+});
+
+describe('StickerBadge', () => {
+  it('draws in color by default', () => {
+    render(<StickerBadge stickerKey="nightOwl" size={96} />);
+
+    expect(getRenderedColors()).toContain(COAT_PALETTES.grey.iris);
+  });
+
+  it.each(STICKER_KEYS)('draws %s only in gray when locked', stickerKey => {
+    render(<StickerBadge stickerKey={stickerKey} size={96} isLocked />);
+
+    expect(getRenderedColors().filter(color => !GRAY_PATTERN.test(color))).toEqual([]);
+  });
+});
