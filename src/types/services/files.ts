@@ -35,7 +35,7 @@ export interface ResizeOptions {
 }
 
 export interface Images {
-  /** The caller deletes the picked file. */
+  /** The caller deletes the picked file. Rejects if the picker fails for any other reason. */
   pickImage(source: ImageSource): Promise<ImagePickResult>;
   /** Writes a JPEG with no metadata to `outputPath`. */
   resizeImage(sourcePath: string, outputPath: string, options: ResizeOptions): Promise<void>;

@@ -30,9 +30,15 @@ export interface NotificationAction {
 export type PermissionStatus = 'granted' | 'denied';
 
 export interface NotificationScheduler {
-  /** Replaces any pending notification with the same id. */
+  /**
+   * Replaces any pending notification with the same id. One whose `fireAt` has passed fires within
+   * seconds, unless it is already displayed.
+   */
   schedule(notification: ReminderNotification): Promise<void>;
-  /** Cancels a pending notification. A displayed one stays. */
+  /**
+   * Cancels a pending notification. A displayed one stays. On Android this and `cancelAll` resolve
+   * before their delete ends, and can erase an id that is scheduled again immediately afterwards.
+   */
   cancel(id: string): Promise<void>;
   /** Removes every pending and displayed notification. */
   cancelAll(): Promise<void>;
@@ -46,7 +52,8 @@ export interface NotificationScheduler {
   requestPermission(): Promise<PermissionStatus>;
   /**
    * Calls `handler` once per press, including the press that launched the app. A background
-   * process stays alive until the returned promise settles.
+   * process stays alive until the returned promise resolves, for at most 15 seconds on iOS and 60
+   * on Android. `handler` must not reject, and must be set while the entry module loads.
    */
   onAction(handler: (action: NotificationAction) => Promise<void>): void;
   /** Calls `handler` after a reminder is displayed. iOS reports this only in the foreground. */

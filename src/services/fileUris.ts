@@ -1,0 +1,10 @@
+const FILE_SCHEME = 'file://';
+
+export function toFileUri(path: string): string {
+  // `encodeURI` would keep "#" and "?", which end the path of a URI.
+  return `${FILE_SCHEME}${path.split('/').map(encodeURIComponent).join('/')}`;
+}
+
+export function toFilePath(fileUri: string): string {
+  return decodeURIComponent(fileUri.replace(FILE_SCHEME, ''));
+}
