@@ -32,7 +32,7 @@ export function createFakeDocuments(files: FakeFileSystem): FakeDocuments {
         isNextPdfFailing = false;
         throw new Error(`Simulated PDF failure for outputPath ${outputPath}`);
       }
-      files.createFile(outputPath, strToU8(html));
+      files.writeBytes(outputPath, strToU8(html));
     },
     async shareFile(path, mimeType) {
       sharedFiles.push({ path, mimeType, bytes: files.readBytes(path) });
@@ -44,7 +44,7 @@ export function createFakeDocuments(files: FakeFileSystem): FakeDocuments {
       if (nextArchive === null) {
         return 'cancelled';
       }
-      files.createFile(outputPath, nextArchive);
+      files.writeBytes(outputPath, nextArchive);
       nextArchive = null;
       return 'picked';
     },

@@ -9,6 +9,8 @@ export interface FakeFileSystem extends FileSystem {
   /** Returns the absolute paths of the files in `directory`, at any depth. */
   listTree(directory: string): string[];
   readBytes(path: string): Uint8Array;
+  /** Creates or replaces the file at `path`, whose parent directory must exist. */
+  writeBytes(path: string, bytes: Uint8Array): void;
   /** The parent directory of `path` must exist, and `path` must not. */
   createFile(path: string, bytes: Uint8Array): void;
   /** Creates or replaces the file at `path`, and creates its parent directories. */
@@ -123,6 +125,7 @@ export function createFakeFileSystem(): FakeFileSystem {
     contents,
     listTree,
     readBytes,
+    writeBytes,
     createFile,
     putFile,
     moveDocumentsDirectory() {

@@ -32,7 +32,7 @@ export function createFakeImages(files: FakeFileSystem): FakeImages {
         : { status };
     },
     async resizeImage(sourcePath, outputPath, options) {
-      files.createFile(outputPath, files.readBytes(sourcePath));
+      files.writeBytes(outputPath, files.readBytes(sourcePath));
       images.resizeCalls.push({ sourcePath, outputPath, options });
     },
     async clearCaches() {
