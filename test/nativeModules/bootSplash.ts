@@ -1,0 +1,3 @@
+import { installNativeModule } from './installNativeModule';
+
+export const bootSplashModule = installNativeModule('RNBootSplash', { hide: async () => {} });
