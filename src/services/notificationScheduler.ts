@@ -3,7 +3,7 @@ import notifee, {
   type Notification,
   type NotificationSettings,
 } from '@notifee/react-native';
-import { compact } from 'es-toolkit';
+import { compact } from 'es-toolkit/array';
 import { Platform } from 'react-native';
 import type {
   NotificationContent,

@@ -1,5 +1,5 @@
 import notifee from '@notifee/react-native';
-import { filterAsync } from 'es-toolkit';
+import { filterAsync } from 'es-toolkit/array';
 import { Linking, Platform } from 'react-native';
 import { SOUNDS } from '../types/reminder';
 import type { SystemSettings } from '../types/services/notifications';

@@ -1,5 +1,5 @@
 import notifee, { type IOSNotificationCategory } from '@notifee/react-native';
-import { uniq } from 'es-toolkit';
+import { uniq } from 'es-toolkit/array';
 import PQueue from 'p-queue';
 import type { ReminderNotification } from '../../types/services/notifications';
 import { listReminderButtons, NUDGE_BUTTONS } from './actions';

@@ -5,7 +5,7 @@ import {
   type AndroidAction,
   type Notification,
 } from '@notifee/react-native';
-import { escape as escapeHtml } from 'es-toolkit';
+import { escape as escapeHtml } from 'es-toolkit/string';
 import { Platform } from 'react-native';
 import { ACCENT_COLORS } from '../../constants/palette';
 import type { NotificationContent, ReminderNotification } from '../../types/services/notifications';
