@@ -1,0 +1,16 @@
+import type { LaunchOptions } from '@playwright/test';
+import which from 'which';
+
+const EXECUTABLE_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+
+/** Returns the options that launch the Chromium in `CHROMIUM_PATH`, or else the one on `PATH`. */
+export function getChromiumOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ||
+    EXECUTABLE_NAMES.map(name => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error(`CHROMIUM_PATH is not set and PATH has none of ${EXECUTABLE_NAMES.join(', ')}`);
+  }
+  // Playwright itself disables background networking. Skia needs WebGL, so the GPU stays enabled.
+  return { executablePath, args: ['--disable-quic'] };
+}
