@@ -30,9 +30,13 @@ export interface ReminderTarget {
   slotId: string;
 }
 
-/** One delayed occurrence of a slot. */
-export interface Snooze extends ReminderTarget {
+/** One occurrence of a slot. */
+export interface Playtime extends ReminderTarget {
   playtimeAt: IsoDateTime;
+}
+
+/** A playtime whose reminder is repeated at `fireAt`. */
+export interface Snooze extends Playtime {
   fireAt: IsoDateTime;
 }
 

@@ -24,3 +24,12 @@ export interface DateRange {
   startDate: LocalDate;
   endDate: LocalDate;
 }
+
+/** The device's clock and its settings at one moment. */
+export interface DeviceTime {
+  /** Rounded down to the minute. */
+  now: Timestamp;
+  today: LocalDate;
+  timeZone: string;
+  is24Hour: boolean;
+}

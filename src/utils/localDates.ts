@@ -50,3 +50,22 @@ export function listDates({ startDate, endDate }: DateRange): LocalDate[] {
   const dayCount = countDaysBetween(startDate, endDate) + 1;
   return Array.from({ length: dayCount }, (_, index) => addDays(startDate, index));
 }
+
+export function getWeekRange(weekStart: LocalDate): DateRange {
+  return { startDate: weekStart, endDate: addDays(weekStart, 6) };
+}
+
+/** Returns the range of `dayCount` days that ends on `endDate`. */
+export function getTrailingRange(endDate: LocalDate, dayCount: number): DateRange {
+  return { startDate: addDays(endDate, 1 - dayCount), endDate };
+}
+
+export function addMonths(month: LocalMonth, monthCount: number): LocalMonth {
+  const firstDay = new Date(`${month}-01`);
+  firstDay.setUTCMonth(firstDay.getUTCMonth() + monthCount);
+  return getLocalMonth(firstDay.toISOString());
+}
+
+export function getMonthRange(month: LocalMonth): DateRange {
+  return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
+}

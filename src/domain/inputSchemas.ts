@@ -1,0 +1,50 @@
+import { countGraphemes } from 'unicode-segmenter/grapheme';
+import { z } from 'zod';
+import { MAX_DURATION_MIN, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../constants/limits';
+
+const DURATION_RANGE_MESSAGE = `Enter 1 to ${MAX_DURATION_MIN} minutes.`;
+
+/** Counts characters as a reader does: an emoji is one, whatever its number of code points. */
+export function countCharacters(text: string): number {
+  return countGraphemes(text.trim());
+}
+
+export const nameInputSchema = z
+  .string()
+  .overwrite(name => name.replace(/\s+/g, ' ').trim())
+  .min(1, 'Enter your cat’s name.')
+  .refine(
+    name => countCharacters(name) <= MAX_NAME_LENGTH,
+    `Keep the name to ${MAX_NAME_LENGTH} characters or fewer.`,
+  );
+
+export const noteInputSchema = z
+  .string()
+  .trim()
+  .refine(
+    note => countCharacters(note) <= MAX_NOTE_LENGTH,
+    `Keep the note to ${MAX_NOTE_LENGTH} characters or fewer.`,
+  );
+
+/** NFKC normalization turns full-width digits into ASCII digits. */
+export const durationInputSchema = z
+  .string()
+  .normalize('NFKC')
+  .trim()
+  .min(1, 'Enter how many minutes you played.')
+  .regex(/^\d+$/, 'Use whole minutes, such as 15.')
+  .transform(Number)
+  .pipe(
+    z
+      .number(DURATION_RANGE_MESSAGE)
+      .min(1, DURATION_RANGE_MESSAGE)
+      .max(MAX_DURATION_MIN, DURATION_RANGE_MESSAGE),
+  );
+
+/** Returns the message of the first issue on `fieldName`, if there is one. */
+export function getFieldError(
+  error: z.ZodError | undefined,
+  fieldName: string,
+): string | undefined {
+  return error?.issues.find(issue => issue.path[0] === fieldName)?.message;
+}

@@ -1,0 +1,3 @@
+import type { StoreState } from '../store';
+
+export const selectSettings = (state: StoreState) => state.data.settings;

@@ -1,0 +1,106 @@
+import { HOUR_MS } from '../../constants/durations';
+import { listNotificationPlaytimes } from '../../domain/reminders/notificationContent';
+import { buildNotificationPlan } from '../../domain/reminders/notificationPlan';
+import { getResumeDate, isAnsweredBy } from '../../domain/reminders/playtimes';
+import { listActiveSlots } from '../../domain/reminders/slots';
+import { listPendingSnoozes } from '../../domain/reminders/snoozes';
+import type { AppData } from '../../types/appData';
+import type {
+  NotificationScheduler,
+  ReminderNotification,
+} from '../../types/services/notifications';
+import type { Session } from '../../types/session';
+import type { DeviceTime } from '../../types/time';
+import { planRebuilt, schedulingFinished } from '../actions';
+import { createCommand, type CommandContext } from '../commands';
+import { readDeviceTime } from '../readDeviceTime';
+
+/** An inexact Android alarm can be an hour late, and Doze then spaces out the queued ones. */
+const MAX_DELIVERY_DELAY_MS = 2 * HOUR_MS;
+
+/** Returns whether a pending notification is due, still applies, and may yet be displayed. */
+function isAwaitingDelivery(
+  { fireAt, targets }: ReminderNotification,
+  data: AppData,
+  { now, today }: DeviceTime,
+): boolean {
+  const delayMs = now - Date.parse(fireAt);
+  return (
+    delayMs >= 0 &&
+    delayMs <= MAX_DELIVERY_DELAY_MS &&
+    getResumeDate(data.settings, today) === null &&
+    listActiveSlots(data).some(slot => targets.some(({ slotId }) => slotId === slot.id))
+  );
+}
+
+/**
+ * Cancels only obsolete ids, because cancelling and re-creating one id races on Android. Schedules
+ * every planned id again, because Android lists alarms as pending after the system has removed them.
+ */
+async function applyPlan(
+  scheduler: NotificationScheduler,
+  plan: ReminderNotification[],
+  shouldKeep: (notification: ReminderNotification) => boolean,
+): Promise<void> {
+  const plannedIds = new Set(plan.map(({ id }) => id));
+  const pending = await scheduler.listPending();
+  const obsolete = pending.filter(
+    notification => !plannedIds.has(notification.id) && !shouldKeep(notification),
+  );
+  await Promise.all(obsolete.map(({ id }) => scheduler.cancel(id)));
+
+  const requests = plan.map(notification => scheduler.schedule(notification));
+  // Every request settles before a failure is reported, so none overlaps the next command.
+  await Promise.allSettled(requests);
+  await Promise.all(requests);
+}
+
+async function rebuildPlan({ services, getState, commit }: CommandContext): Promise<void> {
+  const notificationsGranted = (await services.notifications.getPermission()) === 'granted';
+  const { data } = getState();
+  const deviceTime = readDeviceTime(services);
+  const notifications = notificationsGranted ? buildNotificationPlan(data, deviceTime) : [];
+  const plan = notifications.flatMap(({ id, fireAt, type, targets }) =>
+    targets.map(({ slotId }) => ({ id, slotId, fireAt, type })),
+  );
+  try {
+    await commit(
+      planRebuilt({ plan, snoozes: listPendingSnoozes(data, deviceTime), notificationsGranted }),
+    );
+  } finally {
+    // A failed write must not stop the reminders.
+    await applyPlan(services.notifications, notifications, notification =>
+      isAwaitingDelivery(notification, data, deviceTime),
+    );
+  }
+}
+
+/** Makes the pending notifications match the data. A failure sets `hasSchedulingFailed`. */
+export const syncNotifications = createCommand(async context => {
+  if (context.getState().runtime.loadStatus !== 'ready') {
+    return;
+  }
+  try {
+    await rebuildPlan(context);
+    context.dispatch(schedulingFinished({ hasFailed: false }));
+  } catch {
+    context.dispatch(schedulingFinished({ hasFailed: true }));
+  }
+});
+
+/** Removes each displayed or overdue notification whose playtimes `sessions` all answer. */
+export const dismissAnsweredReminders = createCommand(
+  async ({ services: { notifications, clock } }, sessions: Session[]) => {
+    const isAnswered = (notification: ReminderNotification) =>
+      listNotificationPlaytimes(notification).every(playtime => isAnsweredBy(playtime, sessions));
+    const [displayed, pending] = await Promise.all([
+      notifications.listDisplayed(),
+      notifications.listPending(),
+    ]);
+    const overdue = pending.filter(({ fireAt }) => Date.parse(fireAt) <= clock.getTime());
+    await Promise.all([
+      ...displayed.filter(isAnswered).map(({ id }) => notifications.dismissNotification(id)),
+      ...overdue.filter(isAnswered).map(({ id }) => notifications.cancel(id)),
+    ]);
+  },
+);

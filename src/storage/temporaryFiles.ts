@@ -1,0 +1,15 @@
+import type { FileSystem } from '../types/services/files';
+
+/** Returns the path of `name` in the temporary directory, which the system may have removed. */
+export async function prepareTemporaryPath(files: FileSystem, name: string): Promise<string> {
+  await files.makeDirectory(files.temporaryDirectory);
+  return `${files.temporaryDirectory}/${name}`;
+}
+
+/**
+ * Deletes files that nothing refers to. Never rejects: the operation that they belonged to is already
+ * decided, and the cleanup at the next start removes whatever remains.
+ */
+export async function discardPaths(files: FileSystem, paths: readonly string[]): Promise<void> {
+  await Promise.allSettled(paths.map(path => files.deletePath(path)));
+}
