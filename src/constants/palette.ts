@@ -7,14 +7,12 @@ const LIGHT_BASE_COLORS = {
   onNotice: '#92400E',
   error: '#B91C1C',
   onError: '#FFFFFF',
-  errorTint: '#FEE2E2',
   evening: '#FFE4E0',
   onEvening: '#B4330F',
   night: '#E7E2FF',
   onNight: '#5B35D5',
-  flame: '#EA580C',
   switchThumb: '#FFFFFF',
-  backdrop: 'rgba(11, 17, 13, 0.55)',
+  backdrop: 'rgba(11, 17, 13, 0.62)',
   photoBackdrop: '#000000',
   onPhoto: '#FFFFFF',
 };
@@ -32,12 +30,10 @@ export const BASE_COLORS: Record<ColorScheme, BaseColors> = {
     onNotice: '#FCD34D',
     error: '#F87171',
     onError: '#2A0A0A',
-    errorTint: '#3B1414',
     evening: '#43211A',
     onEvening: '#FDBA9B',
     night: '#2B2352',
     onNight: '#C4B5FD',
-    flame: '#FB923C',
     backdrop: 'rgba(0, 0, 0, 0.7)',
   },
 };
@@ -53,8 +49,9 @@ export interface AccentColors {
   onTint: string;
   /** Rings, bars and switches. Too light for text in the light scheme. */
   indicator: string;
-  /** The circle behind a drawn cat on `tint`. Light in both schemes, so dark coats are visible. */
+  /** The area behind a drawn cat. Light in both schemes, so dark coats are visible. */
   artworkBackground: string;
+  artworkOnTint: string;
 }
 
 export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = {
@@ -68,7 +65,8 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       tint: '#D1FAE5',
       onTint: '#064E3B',
       indicator: '#10B981',
-      artworkBackground: '#ECFDF5',
+      artworkBackground: '#D1FAE5',
+      artworkOnTint: '#ECFDF5',
     },
     dark: {
       page: '#0B110D',
@@ -80,6 +78,7 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       onTint: '#D1FAE5',
       indicator: '#34D399',
       artworkBackground: '#A7F3D0',
+      artworkOnTint: '#A7F3D0',
     },
   },
   blue: {
@@ -92,7 +91,8 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       tint: '#DBEAFE',
       onTint: '#1E3A8A',
       indicator: '#3B82F6',
-      artworkBackground: '#EFF6FF',
+      artworkBackground: '#DBEAFE',
+      artworkOnTint: '#EFF6FF',
     },
     dark: {
       page: '#0B0F16',
@@ -104,6 +104,7 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       onTint: '#DBEAFE',
       indicator: '#60A5FA',
       artworkBackground: '#BFDBFE',
+      artworkOnTint: '#BFDBFE',
     },
   },
   violet: {
@@ -116,7 +117,8 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       tint: '#EDE9FE',
       onTint: '#4C1D95',
       indicator: '#8B5CF6',
-      artworkBackground: '#F8F6FF',
+      artworkBackground: '#EDE9FE',
+      artworkOnTint: '#F8F6FF',
     },
     dark: {
       page: '#0F0D16',
@@ -128,6 +130,7 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       onTint: '#EDE9FE',
       indicator: '#A78BFA',
       artworkBackground: '#DDD6FE',
+      artworkOnTint: '#DDD6FE',
     },
   },
   orange: {
@@ -140,7 +143,8 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       tint: '#FFE8CC',
       onTint: '#7C2D12',
       indicator: '#F97316',
-      artworkBackground: '#FFF7ED',
+      artworkBackground: '#FFE8CC',
+      artworkOnTint: '#FFF7ED',
     },
     dark: {
       page: '#130F0B',
@@ -152,6 +156,7 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       onTint: '#FFEDD5',
       indicator: '#FB923C',
       artworkBackground: '#FED7AA',
+      artworkOnTint: '#FED7AA',
     },
   },
   pink: {
@@ -164,7 +169,8 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       tint: '#FCE7F3',
       onTint: '#831843',
       indicator: '#EC4899',
-      artworkBackground: '#FFF6FA',
+      artworkBackground: '#FCE7F3',
+      artworkOnTint: '#FFF6FA',
     },
     dark: {
       page: '#140C10',
@@ -176,6 +182,7 @@ export const ACCENT_COLORS: Record<Accent, Record<ColorScheme, AccentColors>> = 
       onTint: '#FCE7F3',
       indicator: '#F472B6',
       artworkBackground: '#FBCFE8',
+      artworkOnTint: '#FBCFE8',
     },
   },
 };
@@ -194,5 +201,6 @@ export const CHART_COLORS = [
 
 export const SHADOWS = {
   card: '0 2px 10px rgba(17, 24, 39, 0.05)',
+  thumb: '0 1px 3px rgba(0, 0, 0, 0.3)',
   floating: '0 8px 24px rgba(0, 0, 0, 0.14)',
 };

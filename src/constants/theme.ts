@@ -25,6 +25,18 @@ export const FONTS = {
 export const RADII = { field: 16, card: 22, hero: 28, pill: 999 };
 export const PAGE_MARGIN = 20;
 export const TOUCH_TARGET = 48;
+export const TAB_BAR_HEIGHT = 68;
 
-/** On a tablet, content is centered in a column of this width. */
-export const MAX_CONTENT_WIDTH = 600;
+/** Limits the growth of text in a grid of fixed-width cells, such as the tab bar or a calendar. */
+export const MAX_GRID_FONT_SCALE = 1.2;
+
+/** From this text size, a row drops decorative pictures to leave its width to the text. */
+export const LARGE_FONT_SCALE = 1.5;
+
+/** The horizontal layout of every page. On a tablet it is a centered column. */
+export const PAGE_COLUMN = {
+  alignSelf: 'center',
+  width: '100%',
+  maxWidth: 640,
+  paddingHorizontal: PAGE_MARGIN,
+} as const;

@@ -1,7 +1,7 @@
 import dayjs from 'dayjs';
 import utcPlugin from 'dayjs/plugin/utc';
-import type { LocalDate, LocalMonth, TimeOfDay } from '../types/time';
-import { countDaysBetween, joinDateAndTime } from './localDates';
+import type { DateRange, LocalDate, LocalMonth, TimeOfDay } from '../types/time';
+import { countDaysBetween, getLocalMonth, joinDateAndTime } from './localDates';
 
 dayjs.extend(utcPlugin);
 
@@ -19,6 +19,11 @@ export function formatWallClock(value: string, pattern: string): string {
 /** "18:00" or "6:00 PM" */
 export function formatTimeOfDay(time: TimeOfDay, is24Hour: boolean): string {
   return is24Hour ? time : formatWallClock(joinDateAndTime('1970-01-01', time), 'h:mm A');
+}
+
+/** "22:00" or "10 PM", for a `time` on the hour. */
+export function formatHour(time: TimeOfDay, is24Hour: boolean): string {
+  return is24Hour ? time : formatTimeOfDay(time, false).replace(':00', '');
 }
 
 /** "January 2027" */
@@ -47,4 +52,13 @@ export function formatRelativeDate(
   formatOtherDate = formatShortDate,
 ): string {
   return RELATIVE_DAY_LABELS.get(countDaysBetween(today, date)) ?? formatOtherDate(date, today);
+}
+
+/** "11 – 17 Jan" or "28 Dec 2026 – 3 Jan" */
+export function formatDateRange({ startDate, endDate }: DateRange, today: LocalDate): string {
+  const isWithinMonth = getLocalMonth(startDate) === getLocalMonth(endDate);
+  const startText = isWithinMonth
+    ? formatWallClock(startDate, 'D')
+    : formatShortDate(startDate, today);
+  return `${startText} – ${formatShortDate(endDate, today)}`;
 }

@@ -69,3 +69,14 @@ export function addMonths(month: LocalMonth, monthCount: number): LocalMonth {
 export function getMonthRange(month: LocalMonth): DateRange {
   return { startDate: `${month}-01`, endDate: addDays(`${addMonths(month, 1)}-01`, -1) };
 }
+
+export function clampMonth(
+  month: LocalMonth,
+  minimum: LocalMonth,
+  maximum: LocalMonth,
+): LocalMonth {
+  if (month < minimum) {
+    return minimum;
+  }
+  return month > maximum ? maximum : month;
+}

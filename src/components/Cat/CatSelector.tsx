@@ -1,0 +1,28 @@
+import { xor } from 'es-toolkit/array';
+import type { Cat } from '../../types/cat';
+import { Row } from '../Layout/Row';
+import { CatChip } from './CatChip';
+
+interface Props {
+  cats: readonly Cat[];
+  selectedCatIds: readonly string[];
+  allowsMultiple: boolean;
+  onChange(catIds: string[]): void;
+}
+
+/** Chips that select who plays. They wrap, so no selected cat is out of sight. */
+export function CatSelector({ cats, selectedCatIds, allowsMultiple, onChange }: Props) {
+  return (
+    <Row wraps gap={8}>
+      {cats.map(cat => (
+        <CatChip
+          key={cat.id}
+          cat={cat}
+          role={allowsMultiple ? 'checkbox' : 'radio'}
+          isSelected={selectedCatIds.includes(cat.id)}
+          onPress={() => onChange(allowsMultiple ? xor(selectedCatIds, [cat.id]) : [cat.id])}
+        />
+      ))}
+    </Row>
+  );
+}

@@ -1,0 +1,37 @@
+import type { ReactNode } from 'react';
+import { Modal, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { usePageInsets } from '../../hooks/usePageInsets';
+import { useStyles } from './Dialog.styles';
+
+interface Props {
+  /** The accessible name. */
+  title: string;
+  /** Called for a press on the backdrop, Android's back button and VoiceOver's escape gesture. */
+  onClose(): void;
+  style: StyleProp<ViewStyle>;
+  children: ReactNode;
+}
+
+/** Covers the screen for as long as it is mounted. */
+export function ModalLayer({ title, onClose, style, children }: Props) {
+  const styles = useStyles();
+  const insets = usePageInsets();
+  return (
+    <Modal
+      aria-label={title}
+      animationType="fade"
+      navigationBarTranslucent
+      statusBarTranslucent
+      transparent
+      onRequestClose={onClose}
+    >
+      <View
+        onAccessibilityEscape={onClose}
+        style={[styles.layer, { paddingTop: insets.top }, style]}
+      >
+        <Pressable accessible={false} tabIndex={-1} onPress={onClose} style={styles.backdrop} />
+        {children}
+      </View>
+    </Modal>
+  );
+}

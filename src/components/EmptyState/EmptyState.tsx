@@ -1,0 +1,32 @@
+import type { ComponentProps } from 'react';
+import { View } from 'react-native';
+import type { Coat } from '../../types/cat';
+import type { Expression } from '../artwork/expressions';
+import { Button } from '../Button/Button';
+import { Mascot } from '../Cat/Mascot';
+import { ThemedText } from '../ThemedText/ThemedText';
+import { useStyles } from './EmptyState.styles';
+
+interface Props {
+  title: string;
+  message: string;
+  coat?: Coat;
+  expression?: Expression;
+  action?: ComponentProps<typeof Button>;
+}
+
+export function EmptyState({ title, message, coat = 'tabby', expression, action }: Props) {
+  const styles = useStyles();
+  return (
+    <View style={styles.container}>
+      <Mascot coat={coat} expression={expression} size={200} />
+      <ThemedText role="heading" variant="pageTitle" isCentered style={styles.title}>
+        {title}
+      </ThemedText>
+      <ThemedText color="mutedText" isCentered style={styles.message}>
+        {message}
+      </ThemedText>
+      {action && <Button {...action} style={styles.action} />}
+    </View>
+  );
+}

@@ -1,0 +1,20 @@
+import { View, type ViewProps } from 'react-native';
+import { useStyles } from './Layout.styles';
+
+interface Props extends ViewProps {
+  gap?: number;
+  /** Moves children that do not fit onto the next line. */
+  wraps?: boolean;
+  /** Pushes the first and last child to opposite ends. */
+  isSpread?: boolean;
+}
+
+export function Row({ gap = 12, wraps = false, isSpread = false, style, ...viewProps }: Props) {
+  const styles = useStyles();
+  return (
+    <View
+      {...viewProps}
+      style={[styles.row, wraps && styles.wrapping, isSpread && styles.spread, { gap }, style]}
+    />
+  );
+}

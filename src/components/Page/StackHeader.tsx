@@ -1,0 +1,34 @@
+import { useNavigation } from '@react-navigation/native';
+import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
+import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
+import XIcon from 'lucide-react-native/icons/x';
+import type { ReactNode } from 'react';
+import { IconButton } from '../Button/IconButton';
+import { Fill } from '../Layout/Fill';
+import { Row } from '../Layout/Row';
+import { ThemedText } from '../ThemedText/ThemedText';
+
+const BACK_ICONS = { Back: ChevronLeftIcon, Close: XIcon, Minimise: ChevronDownIcon };
+
+interface Props {
+  title: string;
+  backLabel?: keyof typeof BACK_ICONS;
+  /** Controls at the trailing edge. */
+  children?: ReactNode;
+}
+
+export function StackHeader({ title, backLabel = 'Back', children }: Props) {
+  const navigation = useNavigation();
+  return (
+    <Row>
+      <IconButton icon={BACK_ICONS[backLabel]} label={backLabel} onPress={navigation.goBack} />
+      <Fill>
+        {/* The header does not scroll, so its growth is limited to leave room for the content. */}
+        <ThemedText role="heading" variant="sectionTitle" maxFontSizeMultiplier={1.3}>
+          {title}
+        </ThemedText>
+      </Fill>
+      {children}
+    </Row>
+  );
+}
