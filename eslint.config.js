@@ -39,7 +39,17 @@ const serviceZones = [
 ];
 
 module.exports = [
-  { ignores: ['android/', 'ios/', '**/build/', '**/.expo/', 'coverage/', 'test-results/'] },
+  {
+    ignores: [
+      'android/',
+      'ios/',
+      'vendor/',
+      '**/build/',
+      '**/.expo/',
+      'coverage/',
+      'test-results/',
+    ],
+  },
   ...reactNativeConfig,
   {
     plugins: { import: importPlugin },

@@ -1,3 +1,4 @@
+import { COAT_LABELS } from '../constants/labels';
 import type { Cat } from '../types/cat';
 import { formatList } from '../utils/textFormats';
 
@@ -12,6 +13,16 @@ export function filterCatsById(cats: readonly Cat[], catIds: readonly string[]):
 
 export function formatCatNames(cats: readonly Cat[]): string {
   return formatList(cats.map(cat => cat.name));
+}
+
+/** Names up to three cats, and counts the rest: "Miso and 4 others". */
+export function summarizeCatNames(cats: readonly Cat[]): string {
+  return cats.length <= 3 ? formatCatNames(cats) : `${cats[0]?.name} and ${cats.length - 1} others`;
+}
+
+/** "Tortie · Chaos" */
+export function formatCatTraits({ coat, energy }: Cat): string {
+  return `${COAT_LABELS[coat]} · ${energy}`;
 }
 
 /** Returns the lowest `colorIndex` that none of `cats` has. */

@@ -76,6 +76,25 @@ export function buildDiaryPage(
   return { days, hasMore: false };
 }
 
+/** Returns the first day after `date` on which `catId`, or any cat when it is null, played. */
+export function findNextPlayDate(
+  sessionsByMonth: SessionsByMonth,
+  date: LocalDate,
+  catId: string | null,
+): LocalDate | null {
+  const laterMonths = listMonths(sessionsByMonth).filter(
+    ({ month }) => month >= getLocalMonth(date),
+  );
+  for (const { sessions } of laterMonths.reverse()) {
+    const laterDays = groupIntoDays(filterByCat(sessions, catId)).filter(day => day.date > date);
+    const nextDay = laterDays.at(-1);
+    if (nextDay) {
+      return nextDay.date;
+    }
+  }
+  return null;
+}
+
 /** Finds a session with a photo or note from a year or a month before `today`, in that order. */
 export function findMemory(
   sessionsByMonth: SessionsByMonth,

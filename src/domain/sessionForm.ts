@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { MINUTE_MS } from '../constants/durations';
-import { MAX_FUTURE_START_MIN } from '../constants/limits';
+import { MAX_DURATION_MIN, MAX_FUTURE_START_MIN } from '../constants/limits';
 import { MOODS, TOYS, type Session, type SessionsByMonth } from '../types/session';
 import type { LocalDateTime, Timestamp } from '../types/time';
 import { toIsoDateTime, toLocalDateTime, toTimestamp } from '../utils/timeZones';
@@ -46,6 +46,21 @@ export function getUsualPlay(
   const latestSession = catId === undefined ? undefined : findLatestSession(sessionsByMonth, catId);
   const { durationMin, toy } = latestSession ?? FIRST_PLAY;
   return { durationMin, toy };
+}
+
+/** A timer that ran past the longest session leaves the duration empty, so the owner must enter it. */
+export function buildDefaultValues(
+  sessionsByMonth: SessionsByMonth,
+  catId: string | undefined,
+  timerResult?: UsualPlay,
+): Pick<SessionFormValues, 'durationMin' | 'toy' | 'mood' | 'note'> {
+  const { durationMin, toy } = timerResult ?? getUsualPlay(sessionsByMonth, catId);
+  return {
+    durationMin: durationMin > MAX_DURATION_MIN ? '' : String(durationMin),
+    toy,
+    mood: 'happy',
+    note: '',
+  };
 }
 
 export function createSessionStart(timestamp: Timestamp, timeZone: string): SessionStart {

@@ -11,7 +11,9 @@ export type TabRoutes = {
 };
 
 export type StackRoutes = {
-  Onboarding: undefined;
+  Welcome: undefined;
+  ReminderOptIn: undefined;
+  ExactAlarmOptIn: undefined;
   Tabs: NavigatorScreenParams<TabRoutes> | undefined;
   CatForm: { catId: string } | undefined;
   CatProfile: { catId: string };

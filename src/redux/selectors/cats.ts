@@ -3,6 +3,10 @@ import { listActiveCats } from '../../domain/cats';
 import type { Cat } from '../../types/cat';
 import type { StoreState } from '../store';
 
+// Input selectors that pass a caller's argument to `createSelector`. A null filter means every cat.
+export const selectCatIdArgument = (_: StoreState, catId: string) => catId;
+export const selectCatFilterArgument = (_: StoreState, catId: string | null) => catId;
+
 export const selectCats = (state: StoreState) => state.data.cats;
 
 export const selectActiveCats = createSelector([selectCats], listActiveCats);

@@ -1,32 +1,59 @@
 import { createSelector } from '@reduxjs/toolkit';
+import { uniq } from 'es-toolkit/array';
 import { findNextReminder } from '../../domain/reminders/nextReminder';
 import { getResumeDate } from '../../domain/reminders/playtimes';
-import { listUnansweredPlaytimes } from '../../domain/reminders/unansweredPlaytimes';
+import { getCatSchedule } from '../../domain/reminders/slots';
+import { findUnansweredPlaytime } from '../../domain/reminders/unansweredPlaytime';
+import { formatTimeOfDay } from '../../utils/dateFormats';
+import { toLocalDate } from '../../utils/timeZones';
 import type { StoreState } from '../store';
-import { selectActiveCats } from './cats';
-import { selectDeviceTime, selectToday } from './deviceTime';
+import { selectActiveCats, selectCatFilterArgument, selectCatIdArgument } from './cats';
+import { selectDeviceTime, selectIs24Hour, selectTimeZone, selectToday } from './deviceTime';
 import { selectSettings } from './settings';
 
 const selectData = (state: StoreState) => state.data;
-const selectCatFilter = (_: StoreState, catId: string | null) => catId;
+const selectPlan = (state: StoreState) => state.data.plan;
 
 export const selectSlots = (state: StoreState) => state.data.slots;
-export const selectPrefs = (state: StoreState) => state.data.prefs;
 export const selectHasSchedulingFailed = (state: StoreState) => state.runtime.hasSchedulingFailed;
 export const selectResumeDate = (state: StoreState) =>
   getResumeDate(selectSettings(state), selectToday(state));
 
+export const selectCatSchedule = createSelector([selectData, selectCatIdArgument], getCatSchedule);
+
+/** "7:30 AM · 6:00 PM" */
+export const selectScheduleSummary = createSelector(
+  [selectSlots, selectIs24Hour, selectCatIdArgument],
+  (slots, is24Hour, catId) => {
+    const times = slots.filter(slot => slot.catId === catId && slot.enabled).map(slot => slot.time);
+    return (
+      uniq(times)
+        .sort()
+        .map(time => formatTimeOfDay(time, is24Hour))
+        .join(' · ') || 'No playtimes yet'
+    );
+  },
+);
+
+/** The day of the last planned notification, or null when none is planned. */
+export const selectPlanEndDate = createSelector([selectPlan, selectTimeZone], (plan, timeZone) => {
+  const lastEntry = plan.at(-1);
+  return lastEntry ? toLocalDate(lastEntry.fireAt, timeZone) : null;
+});
+
 export const selectNextReminder = createSelector(
-  [selectData, selectDeviceTime, selectCatFilter],
+  [selectData, selectDeviceTime, selectCatFilterArgument],
   findNextReminder,
 );
 
-export const selectUnansweredPlaytimes = createSelector(
-  [selectData, selectDeviceTime, selectCatFilter],
-  listUnansweredPlaytimes,
+export const selectUnansweredPlaytime = createSelector(
+  [selectData, selectDeviceTime, selectCatFilterArgument],
+  findUnansweredPlaytime,
 );
 
-/** The cat to preselect when none is chosen: the next one due, or else the first. */
-export function selectDefaultCatId(state: StoreState): string | undefined {
-  return selectNextReminder(state, null)?.catIds[0] ?? selectActiveCats(state)[0]?.id;
+/** The one cat to preselect when none is chosen: the next one due, or else the first. */
+export function selectDefaultCatIds(state: StoreState): string[] {
+  const catIds =
+    selectNextReminder(state, null)?.catIds ?? selectActiveCats(state).map(cat => cat.id);
+  return catIds.slice(0, 1);
 }

@@ -1,34 +1,40 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { findCatNeedingAttention } from '../../domain/attention';
 import { summarizeLifetime, summarizeToday } from '../../domain/catSummary';
+import { buildHeatmap } from '../../domain/heatmap';
 import { calculateBestStreak, listPlayDates } from '../../domain/streaks';
 import { calculateWeekChange, calculateWeekStats } from '../../domain/weekStats';
+import type { Cat } from '../../types/cat';
 import type { LocalDate } from '../../types/time';
 import type { StoreState } from '../store';
-import { selectCats } from './cats';
+import { selectCatIdArgument, selectCats } from './cats';
 import { selectDeviceTime, selectToday } from './deviceTime';
 import { selectSessionsByMonth } from './sessions';
 
-const selectCatId = (_: StoreState, catId: string) => catId;
-const selectWeekStart = (_: StoreState, weekStart: LocalDate) => weekStart;
+const selectWeekStartArgument = (_: StoreState, weekStart: LocalDate) => weekStart;
 
 export const selectTodaySummary = createSelector(
-  [selectSessionsByMonth, selectCatId, selectToday],
+  [selectSessionsByMonth, selectCatIdArgument, selectToday],
   summarizeToday,
 );
 
 export const selectLifetimeSummary = createSelector(
-  [selectSessionsByMonth, selectCatId],
+  [selectSessionsByMonth, selectCatIdArgument],
   summarizeLifetime,
 );
 
+export const selectHeatmap = createSelector(
+  [selectSessionsByMonth, selectToday, (_: StoreState, cat: Cat) => cat],
+  buildHeatmap,
+);
+
 export const selectWeekStats = createSelector(
-  [selectSessionsByMonth, selectWeekStart],
+  [selectSessionsByMonth, selectWeekStartArgument],
   calculateWeekStats,
 );
 
 export const selectWeekChange = createSelector(
-  [selectSessionsByMonth, selectWeekStart, selectToday],
+  [selectSessionsByMonth, selectWeekStartArgument, selectToday],
   calculateWeekChange,
 );
 

@@ -1,3 +1,4 @@
+import { maxBy } from 'es-toolkit/array';
 import type { AppData } from '../../types/appData';
 import type { Playtime } from '../../types/reminder';
 import type { DeviceTime } from '../../types/time';
@@ -5,17 +6,17 @@ import { getResumeDate, isAnsweredBy, listPlaytimesOn, listSessionsNear } from '
 import { listPendingSnoozes } from './snoozes';
 
 /**
- * Returns today's most recent playtime that was neither logged nor snoozed, once for each cat that
- * shares it. Considers `catId`, or every cat when it is null.
+ * Finds today's most recent playtime that was neither logged nor snoozed. Considers `catId`, or every
+ * cat when it is null.
  */
-export function listUnansweredPlaytimes(
+export function findUnansweredPlaytime(
   data: AppData,
   deviceTime: DeviceTime,
   catId: string | null,
-): Playtime[] {
+): Playtime | null {
   const { now, today, timeZone } = deviceTime;
   if (getResumeDate(data.settings, today) !== null) {
-    return [];
+    return null;
   }
   const sessions = listSessionsNear(data, today);
   const snoozedSlotIds = listPendingSnoozes(data, deviceTime).map(snooze => snooze.slotId);
@@ -28,5 +29,5 @@ export function listUnansweredPlaytimes(
     .filter(
       playtime => !snoozedSlotIds.includes(playtime.slotId) && !isAnsweredBy(playtime, sessions),
     );
-  return playtimes.filter(({ playtimeAt }) => playtimeAt === playtimes.at(-1)?.playtimeAt);
+  return maxBy(playtimes, ({ playtimeAt }) => Date.parse(playtimeAt)) ?? null;
 }

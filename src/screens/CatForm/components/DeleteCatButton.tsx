@@ -1,0 +1,63 @@
+import ArchiveIcon from 'lucide-react-native/icons/archive';
+import TrashIcon from 'lucide-react-native/icons/trash';
+import { useState } from 'react';
+import { Button } from '../../../components/Button/Button';
+import { ConfirmationDialog } from '../../../components/Dialog/ConfirmationDialog';
+import { useStoreSelector } from '../../../hooks/store';
+import { selectLifetimeSummary } from '../../../redux/selectors/stats';
+import { listPhotoUris } from '../../../storage/photoFiles';
+import type { Cat } from '../../../types/cat';
+import { formatCount } from '../../../utils/textFormats';
+
+interface Props {
+  cat: Cat;
+  onArchive(): void;
+  onDelete(): void;
+}
+
+export function DeleteCatButton({ cat, onArchive, onDelete }: Props) {
+  const [isConfirming, setIsConfirming] = useState(false);
+  const { sessionCount, sessionsWithPhoto } = useStoreSelector(state =>
+    selectLifetimeSummary(state, cat.id),
+  );
+  const photoCount = listPhotoUris([cat, ...sessionsWithPhoto]).length;
+  const lossMessage = `This erases ${formatCount(sessionCount, 'session')}, ${formatCount(photoCount, 'photo')} and all of ${cat.name}’s reminders and stickers. It can’t be undone.`;
+
+  function closeAndRun(action: () => void) {
+    setIsConfirming(false);
+    action();
+  }
+
+  return (
+    <>
+      <Button
+        label={`Delete ${cat.name}`}
+        icon={TrashIcon}
+        variant="destructiveCard"
+        onPress={() => setIsConfirming(true)}
+      />
+      {isConfirming && (
+        <ConfirmationDialog
+          title={`Delete ${cat.name}?`}
+          message={
+            cat.archived
+              ? lossMessage
+              : `${lossMessage} Archiving stops the reminders and keeps the diary.`
+          }
+          confirmLabel="Delete"
+          onConfirm={() => closeAndRun(onDelete)}
+          onClose={() => setIsConfirming(false)}
+        >
+          {!cat.archived && (
+            <Button
+              label="Archive instead"
+              icon={ArchiveIcon}
+              variant="tinted"
+              onPress={() => closeAndRun(onArchive)}
+            />
+          )}
+        </ConfirmationDialog>
+      )}
+    </>
+  );
+}

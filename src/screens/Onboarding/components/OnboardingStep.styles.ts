@@ -1,0 +1,26 @@
+import { RADII } from '../../../constants/theme';
+import { createStylesHook } from '../../../hooks/createStylesHook';
+
+export const useStyles = createStylesHook(({ colors }) => ({
+  hero: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'flex-end',
+    minHeight: 260,
+    maxHeight: 420,
+    overflow: 'hidden',
+    borderRadius: RADII.hero,
+    backgroundColor: colors.artworkBackground,
+  },
+  skipButton: { position: 'absolute', top: 10, right: 10 },
+  title: { marginTop: 6 },
+  dots: { alignSelf: 'center', marginBottom: 6 },
+  dot: {
+    width: 8,
+    height: 8,
+    borderRadius: RADII.pill,
+    backgroundColor: colors.mutedText,
+    opacity: 0.35,
+  },
+  currentDot: { width: 24, backgroundColor: colors.action, opacity: 1 },
+}));

@@ -1,0 +1,76 @@
+import { range } from 'es-toolkit/math';
+import type { LucideIcon } from 'lucide-react-native';
+import type { ReactNode } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button/Button';
+import { IconTile } from '../../../components/IconTile/IconTile';
+import { Row } from '../../../components/Layout/Row';
+import { Page } from '../../../components/Page/Page';
+import { ThemedText } from '../../../components/ThemedText/ThemedText';
+import { useFinishOnboarding } from '../useFinishOnboarding';
+import { useStyles } from './OnboardingStep.styles';
+
+/** A third step exists only on Android phones that need the exact-alarm setting. */
+const USUAL_STEP_COUNT = 2;
+
+interface Props {
+  stepNumber: number;
+  illustration: ReactNode;
+  title: string;
+  points: { icon: LucideIcon; text: string }[];
+  /** The step's buttons. */
+  children: ReactNode;
+}
+
+export function OnboardingStep({ stepNumber, illustration, title, points, children }: Props) {
+  const styles = useStyles();
+  const finishOnboarding = useFinishOnboarding();
+  const stepCount = Math.max(stepNumber, USUAL_STEP_COUNT);
+  const footer = (
+    <>
+      <Row
+        accessible
+        role="img"
+        aria-label={`Step ${stepNumber} of ${stepCount}`}
+        gap={6}
+        style={styles.dots}
+      >
+        {range(1, stepCount + 1).map(dotNumber => (
+          <View
+            key={dotNumber}
+            style={[styles.dot, dotNumber === stepNumber && styles.currentDot]}
+          />
+        ))}
+      </Row>
+      {children}
+    </>
+  );
+  return (
+    <Page footer={footer}>
+      <View style={styles.hero}>
+        {illustration}
+        <Button
+          label="Skip"
+          variant="card"
+          isCompact
+          onPress={() => finishOnboarding('Tabs')}
+          style={styles.skipButton}
+        />
+      </View>
+      <ThemedText
+        role="heading"
+        variant="headline"
+        maxFontSizeMultiplier={1.5}
+        style={styles.title}
+      >
+        {title}
+      </ThemedText>
+      {points.map(({ icon, text }) => (
+        <Row key={text}>
+          <IconTile icon={icon} color="card" />
+          <ThemedText variant="strong">{text}</ThemedText>
+        </Row>
+      ))}
+    </Page>
+  );
+}
