@@ -126,6 +126,41 @@ for (const method of ['restartApp', 'reloadPage'] as const) {
   });
 }
 
+test('reloadPage keeps the photos', async ({ page, preview }) => {
+  await preview.loadFixture('demo');
+
+  await preview.reloadPage();
+  await page.getByRole('tab', { name: 'Diary' }).click();
+
+  await expect(page.locator('img[src^="blob:"]').first()).toHaveJSProperty('naturalWidth', 1200);
+});
+
+test('failNextWrite makes the next write of the app fail', async ({ preview }) => {
+  const reminder = await deliverFirstReminder(preview);
+  const expectedPending = await preview.listPending();
+
+  await preview.failNextWrite();
+  await preview.pressAction(reminder.id, 'snooze');
+
+  expect(await preview.listPending()).toEqual(expectedPending);
+});
+
+test('isReadFailing makes the next launch fail', async ({ page, preview }) => {
+  await preview.setSwitches({ isReadFailing: true });
+
+  await preview.restartApp();
+
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+});
+
+test('corruptMonth restarts the app with an unreadable month', async ({ page, preview }) => {
+  await preview.loadFixture('demo');
+
+  await preview.corruptMonth('2027-01');
+
+  await expect(page.getByText('Couldn’t read January 2027')).toBeVisible();
+});
+
 test('corruptMonth rejects a month that has no sessions', async ({ preview }) => {
   await expect(preview.corruptMonth('2027-02')).rejects.toThrow(
     'No sessions are stored for 2027-02',

@@ -11,6 +11,5 @@ export function getChromiumOptions(): LaunchOptions {
   if (!executablePath) {
     throw new Error(`CHROMIUM_PATH is not set and PATH has none of ${EXECUTABLE_NAMES.join(', ')}`);
   }
-  // Playwright itself disables background networking. Skia needs WebGL, so the GPU stays enabled.
   return { executablePath, args: ['--disable-quic'] };
 }

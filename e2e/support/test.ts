@@ -1,6 +1,9 @@
 import { test as baseTest, expect } from '@playwright/test';
 import { createPreviewDriver, type PreviewDriver } from './createPreviewDriver';
 
+/** Chromium's own note when it composites a WebGL canvas, such as Skia's, without a GPU. */
+const GPU_STALL_PATTERN = /GL Driver Message .* GPU stall due to ReadPixels/;
+
 interface Fixtures {
   /** Console errors and warnings, uncaught errors and outside requests. Any entry fails the test. */
   pageProblems: string[];
@@ -13,7 +16,8 @@ export const test = baseTest.extend<Fixtures>({
     async ({ context, baseURL }, provide) => {
       const problems: string[] = [];
       context.on('console', message => {
-        if (message.type() === 'error' || message.type() === 'warning') {
+        const isErrorOrWarning = ['error', 'warning'].includes(message.type());
+        if (isErrorOrWarning && !GPU_STALL_PATTERN.test(message.text())) {
           problems.push(`Console ${message.type()}: ${message.text()}`);
         }
       });

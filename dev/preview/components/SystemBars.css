@@ -1,5 +1,6 @@
 /* Inverts the app's background, so the bars are visible in light and dark themes. */
-.system-bars {
+.system-layer.system-bars {
+  z-index: 2;
   color: #ffffff;
   mix-blend-mode: difference;
 }
