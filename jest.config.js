@@ -34,6 +34,12 @@ function createPlatformProject(platform) {
     displayName: platform,
     preset: `jest-expo/${platform}`,
     resolver: 'react-native-worklets/jest/resolver',
+    setupFiles: [
+      'react-native-gesture-handler/jestSetup',
+      '@shopify/react-native-skia/jestSetup',
+      '@shopify/flash-list/jestSetup',
+    ],
+    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatformTests.js'],
     testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns,

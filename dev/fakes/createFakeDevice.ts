@@ -1,4 +1,5 @@
 import type { Device } from '../../src/types/services/device';
+import type { Appearance } from '../../src/types/settings';
 import { createEmitter } from './createEmitter';
 
 export interface FakeDevice extends Device {
@@ -7,6 +8,7 @@ export interface FakeDevice extends Device {
   /** Does not resume the app. */
   set24HourClock(is24Hour: boolean): void;
   resume(): void;
+  getAppearance(): Appearance;
   isLaunchScreenVisible(): boolean;
   showLaunchScreen(): void;
   clearListeners(): void;
@@ -14,12 +16,15 @@ export interface FakeDevice extends Device {
 
 export function createFakeDevice(options: { timeZone: string; is24Hour: boolean }): FakeDevice {
   const resumeEmitter = createEmitter();
-  const state = { ...options, isLaunchScreenVisible: true };
+  const state = { ...options, appearance: 'system' as Appearance, isLaunchScreenVisible: true };
 
   return {
     getTimeZone: () => state.timeZone,
     uses24HourClock: () => state.is24Hour,
     onResume: resumeEmitter.addListener,
+    setAppearance(appearance) {
+      state.appearance = appearance;
+    },
     async hideLaunchScreen() {
       state.isLaunchScreenVisible = false;
     },
@@ -31,6 +36,7 @@ export function createFakeDevice(options: { timeZone: string; is24Hour: boolean 
       state.is24Hour = is24Hour;
     },
     resume: resumeEmitter.notifyListeners,
+    getAppearance: () => state.appearance,
     isLaunchScreenVisible: () => state.isLaunchScreenVisible,
     showLaunchScreen() {
       state.isLaunchScreenVisible = true;

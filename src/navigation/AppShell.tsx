@@ -14,10 +14,14 @@ import { StorageErrorScreen } from '../screens/StorageError/StorageErrorScreen';
 import { StackNavigator } from './StackNavigator';
 
 function useSelectedTheme(): Theme {
+  const { device } = useServices();
   const appearance = useStoreSelector(state => selectSettings(state).appearance);
   const accent = useStoreSelector(state => selectSettings(state).accent);
   const systemScheme = useColorScheme() === 'dark' ? 'dark' : 'light';
   const colorScheme = appearance === 'system' ? systemScheme : appearance;
+
+  useEffect(() => device.setAppearance(appearance), [device, appearance]);
+
   return useMemo(() => buildTheme(colorScheme, accent), [colorScheme, accent]);
 }
 

@@ -1,4 +1,4 @@
-import { AppState } from 'react-native';
+import { Appearance, AppState } from 'react-native';
 import BootSplash from 'react-native-bootsplash';
 import { getTimeZone, uses24HourClock } from 'react-native-localize';
 import type { Device } from '../types/services/device';
@@ -15,6 +15,9 @@ export const device: Device = {
     });
     return () => subscription.remove();
   },
+
+  setAppearance: appearance =>
+    Appearance.setColorScheme(appearance === 'system' ? 'unspecified' : appearance),
 
   hideLaunchScreen: () => BootSplash.hide({ fade: true }),
 };

@@ -1,7 +1,7 @@
 import type { Sound } from '../types/reminder';
 
-// Names of resources in android/ and ios/. A Node script imports this file to check that each one
-// exists, so it must not import react-native.
+// Names of resources in android/ and ios/. test/nativeProjects checks on plain Node that each one
+// exists, so this file must not import react-native.
 
 /** A drawable. Android displays no notification whose icon name does not resolve. */
 export const ANDROID_NOTIFICATION_ICON = 'ic_notification';

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { listNotificationPlaytimes } from '../../domain/reminders/notificationContent';
 import { getPrefillTime } from '../../domain/reminders/prefill';
 import { createSnooze } from '../../domain/reminders/snoozes';
@@ -90,11 +91,13 @@ export function handleNotificationAction({ actionId, notification }: Notificatio
     try {
       await dispatch(command(notification));
     } catch {
-      await services.notifications.displayNotification({
+      const report = {
         id: `failure/${notification.id}`,
         sound: notification.sound,
         ...failureMessage,
-      });
+      };
+      // If the report fails too, no channel to the owner is left.
+      await services.notifications.displayNotification(report).catch(noop);
     }
   };
 }

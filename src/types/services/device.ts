@@ -1,3 +1,4 @@
+import type { Appearance } from '../settings';
 import type { Timestamp } from '../time';
 
 type Unsubscribe = () => void;
@@ -14,6 +15,8 @@ export interface Device {
   uses24HourClock(): boolean;
   /** Calls `listener` each time the app returns to the foreground. */
   onResume(listener: () => void): Unsubscribe;
+  /** Makes system dialogs, sheets and keyboards follow the app's theme setting. */
+  setAppearance(appearance: Appearance): void;
   hideLaunchScreen(): Promise<void>;
 }
 
