@@ -9,7 +9,6 @@ export const useStyles = createStylesHook(({ colors }) => ({
     backgroundColor: colors.artworkBackground,
   },
   mascotOnTint: { backgroundColor: colors.artworkOnTint },
-  headline: { columnGap: 8 },
 
   switcher: { marginHorizontal: -PAGE_MARGIN },
   switcherContent: { alignItems: 'center', gap: 8, paddingHorizontal: PAGE_MARGIN },

@@ -5,16 +5,26 @@ interface Props extends ViewProps {
   gap?: number;
   /** Moves children that do not fit onto the next line. */
   wraps?: boolean;
+  /** The space between wrapped lines. Defaults to `gap`. */
+  lineGap?: number;
   /** Pushes the first and last child to opposite ends. */
   isSpread?: boolean;
 }
 
-export function Row({ gap = 12, wraps = false, isSpread = false, style, ...viewProps }: Props) {
+export function Row({
+  gap = 12,
+  wraps = false,
+  lineGap = gap,
+  isSpread = false,
+  style,
+  ...viewProps
+}: Props) {
   const styles = useStyles();
+  const gapStyle = { columnGap: gap, rowGap: lineGap };
   return (
     <View
       {...viewProps}
-      style={[styles.row, wraps && styles.wrapping, isSpread && styles.spread, { gap }, style]}
+      style={[styles.row, wraps && styles.wrapping, isSpread && styles.spread, gapStyle, style]}
     />
   );
 }

@@ -2,5 +2,4 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
   row: { minHeight: 54, paddingVertical: 8 },
-  titleLine: { columnGap: 8 },
 }));

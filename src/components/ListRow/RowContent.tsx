@@ -25,7 +25,7 @@ export function RowContent({
     <Row style={styles.row}>
       <IconTile icon={icon} size="small" />
       <Fill>
-        <Row wraps isSpread gap={0} style={styles.titleLine}>
+        <Row wraps isSpread gap={8} lineGap={0}>
           <ThemedText variant="strong">{title}</ThemedText>
           {value !== undefined && (
             <ThemedText variant="detail" color="mutedText">
