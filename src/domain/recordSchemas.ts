@@ -14,7 +14,7 @@ import { TOYS } from '../types/session';
 import { ACCENTS, APPEARANCES, SNOOZE_MINUTES, type Settings } from '../types/settings';
 import { STICKER_KEYS, type StickerAward } from '../types/sticker';
 
-const idSchema = z.string().min(1);
+export const idSchema = z.string().min(1);
 const instantSchema = z.iso.datetime();
 const timeOfDaySchema = z.iso.time({ precision: -1 });
 
@@ -91,3 +91,13 @@ export const settingsSchema = z.object({
   onboardingCompleted: z.boolean(),
   lastBackupAt: instantSchema.nullable(),
 }) satisfies z.ZodType<Settings>;
+
+/** The settings that a backup holds. The omitted ones describe one phone. */
+export const portableSettingsSchema = settingsSchema.omit({
+  notificationsGranted: true,
+  notificationsRequested: true,
+  onboardingCompleted: true,
+  lastBackupAt: true,
+});
+
+export type PortableSettings = z.infer<typeof portableSettingsSchema>;

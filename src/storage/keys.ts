@@ -38,3 +38,17 @@ export function getMonthKey(month: LocalMonth, unreadableKeys: readonly string[]
   }
   return key;
 }
+
+const QUARANTINE_KEY_PREFIX = 'quarantine/';
+
+/** Lists the photos that quarantined values may refer to. */
+export const QUARANTINED_PHOTOS_KEY = `${QUARANTINE_KEY_PREFIX}photoUris`;
+
+export function isLiveKey(key: string): boolean {
+  return !key.startsWith(QUARANTINE_KEY_PREFIX);
+}
+
+/** Returns the key under which the restore `restoreId` keeps the unreadable value of `key`. */
+export function getQuarantineKey(restoreId: string, key: string): string {
+  return `${QUARANTINE_KEY_PREFIX}${restoreId}/${key}`;
+}

@@ -16,6 +16,7 @@ import type { Session } from '../types/session';
 import type { LocalMonth } from '../types/time';
 import {
   COLLECTION_KEYS,
+  isLiveKey,
   isMonthKey,
   parseMonthKey,
   SCHEMA_VERSION,
@@ -31,6 +32,7 @@ export interface LoadedState {
   unreadableKeys: string[];
 }
 
+/** Storage was written by a newer version of the app. */
 export class SchemaVersionError extends Error {}
 
 const collectionsSchema = z.object({
@@ -54,14 +56,13 @@ function parseCollections(values: StoredValues) {
 
 /** Rejects if storage cannot be read, or if any value other than a month cannot be parsed. */
 export async function loadState(storage: KeyValueStorage): Promise<LoadedState> {
-  const keys = await storage.getAllKeys();
+  const keys = (await storage.getAllKeys()).filter(isLiveKey);
   const values = await storage.getMany(keys);
 
   const schemaVersion = Number(values[SCHEMA_VERSION_KEY] ?? SCHEMA_VERSION);
   if (schemaVersion !== SCHEMA_VERSION) {
-    throw new SchemaVersionError(
-      `Unsupported schemaVersion: expected ${SCHEMA_VERSION}, received ${schemaVersion}`,
-    );
+    const message = `Unsupported schemaVersion: expected ${SCHEMA_VERSION}, received ${schemaVersion}`;
+    throw schemaVersion > SCHEMA_VERSION ? new SchemaVersionError(message) : new Error(message);
   }
 
   const sessionsByMonth: Record<LocalMonth, readonly Session[]> = {};

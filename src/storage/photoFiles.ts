@@ -1,4 +1,4 @@
-import { compact } from 'es-toolkit/array';
+import { compact, difference } from 'es-toolkit/array';
 import { listAllSessions } from '../domain/sessionQueries';
 import type { AppData } from '../types/appData';
 import type { CoreServices } from '../types/services';
@@ -58,13 +58,12 @@ export function discardPhotos(files: FileSystem, photoUris: readonly string[]): 
   );
 }
 
-/** Deletes every photo that `data` does not refer to. `data` must be complete. */
-export async function sweepPhotos(files: FileSystem, data: AppData): Promise<void> {
+export async function listStoredPhotoUris(files: FileSystem): Promise<string[]> {
   await files.makeDirectory(files.photoDirectory);
-  const storedUris = await files.listFiles(files.photoDirectory);
-  const referencedUris = new Set(listReferencedPhotoUris(data));
-  await discardPhotos(
-    files,
-    storedUris.filter(photoUri => !referencedUris.has(photoUri)),
-  );
+  return files.listFiles(files.photoDirectory);
+}
+
+/** Deletes every photo that is not in `keptUris`. */
+export async function sweepPhotos(files: FileSystem, keptUris: readonly string[]): Promise<void> {
+  await discardPhotos(files, difference(await listStoredPhotoUris(files), keptUris));
 }

@@ -1,9 +1,21 @@
 import type { FileSystem } from '../types/services/files';
 
+export function getTemporaryPath(files: FileSystem, name: string): string {
+  return `${files.temporaryDirectory}/${name}`;
+}
+
 /** Returns the path of `name` in the temporary directory, which the system may have removed. */
 export async function prepareTemporaryPath(files: FileSystem, name: string): Promise<string> {
   await files.makeDirectory(files.temporaryDirectory);
-  return `${files.temporaryDirectory}/${name}`;
+  return getTemporaryPath(files, name);
+}
+
+/** Returns the path of an empty directory `name` in the temporary directory. */
+export async function resetTemporaryDirectory(files: FileSystem, name: string): Promise<string> {
+  const directory = getTemporaryPath(files, name);
+  await files.deletePath(directory);
+  await files.makeDirectory(directory);
+  return directory;
 }
 
 /**

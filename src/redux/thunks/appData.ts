@@ -1,6 +1,7 @@
 import { EMPTY_DATA } from '../../constants/defaults';
 import { loadState, SchemaVersionError } from '../../storage/loadState';
-import { sweepPhotos } from '../../storage/photoFiles';
+import { listReferencedPhotoUris, sweepPhotos } from '../../storage/photoFiles';
+import { readQuarantinedPhotoUris } from '../../storage/quarantine';
 import { discardPaths } from '../../storage/temporaryFiles';
 import { dataLoaded, loadFailed } from '../actions';
 import { createCommand } from '../commands';
@@ -18,11 +19,13 @@ export const loadData = createCommand(async ({ services, getState, dispatch }) =
 });
 
 /** Deletes what an earlier process left behind. Photos are kept unless every record was read. */
-export const deleteOrphanedFiles = createCommand(async ({ services: { files }, getState }) => {
+export const deleteOrphanedFiles = createCommand(async ({ services, getState }) => {
+  const { files, storage } = services;
   await discardPaths(files, [files.temporaryDirectory]);
   const { data, runtime } = getState();
   if (runtime.loadStatus === 'ready' && runtime.unreadableKeys.length === 0) {
-    await sweepPhotos(files, data);
+    const quarantinedUris = await readQuarantinedPhotoUris(storage);
+    await sweepPhotos(files, [...listReferencedPhotoUris(data), ...quarantinedUris]);
   }
 });
 
