@@ -2,6 +2,7 @@ import BellRingIcon from 'lucide-react-native/icons/bell-ring';
 import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import LockIcon from 'lucide-react-native/icons/lock';
 import { Button } from '../../components/Button/Button';
+import { RestoreButton } from '../../components/Restore/RestoreButton';
 import type { StackScreenProps } from '../../types/navigation';
 import { OnboardingStep } from './components/OnboardingStep';
 import { PlayIllustration } from './components/PlayIllustration';
@@ -21,6 +22,7 @@ export function WelcomeScreen({ navigation }: StackScreenProps<'Welcome'>) {
       points={POINTS}
     >
       <Button label="Get started" onPress={() => navigation.navigate('ReminderOptIn')} />
+      <RestoreButton onRestored={() => navigation.reset({ routes: [{ name: 'Tabs' }] })} />
     </OnboardingStep>
   );
 }

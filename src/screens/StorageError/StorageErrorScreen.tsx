@@ -1,6 +1,7 @@
 import RotateCcwIcon from 'lucide-react-native/icons/rotate-ccw';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { Page } from '../../components/Page/Page';
+import { RestoreButton } from '../../components/Restore/RestoreButton';
 import { showErrorToast } from '../../components/Toast/showToast';
 import { useAppStore } from '../../hooks/store';
 import { selectLoadStatus } from '../../redux/selectors/runtime';
@@ -23,7 +24,7 @@ export function StorageErrorScreen({ cause }: { cause: keyof typeof MESSAGES }) 
   }
 
   return (
-    <Page>
+    <Page footer={<RestoreButton />}>
       <EmptyState
         coat="grey"
         expression="meh"

@@ -1,0 +1,69 @@
+import { useState } from 'react';
+import { showSuccessToast } from '../components/Toast/showToast';
+import { BackupError, type BackupProblem } from '../domain/backup/BackupError';
+import { cancelRestore, pickBackupFile, restoreBackup, stageBackup } from '../redux/thunks/restore';
+import type { ExtractedBackup } from '../storage/backupArchive';
+import { useStoreDispatch } from './store';
+
+type RestoreStep =
+  | { name: 'idle' }
+  | { name: 'checking' | 'restoring'; fraction: number }
+  | { name: 'confirming'; extractedBackup: ExtractedBackup }
+  /** `problem` is null if the cause is the phone, not the file. */
+  | { name: 'failed'; problem: BackupProblem | null };
+
+export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
+
+/** Drives a `RestoreDialog`. Needs no navigator, because none exists while storage is unreadable. */
+export function useRestoreFlow(onRestored?: () => void) {
+  const dispatch = useStoreDispatch();
+  const [step, setStep] = useState<RestoreStep>({ name: 'idle' });
+  const [isPicking, setIsPicking] = useState(false);
+
+  function startProgress(name: 'checking' | 'restoring') {
+    setStep({ name, fraction: 0 });
+    return (fraction: number) => setStep({ name, fraction });
+  }
+
+  function showFailure(error: unknown) {
+    setStep({ name: 'failed', problem: error instanceof BackupError ? error.problem : null });
+  }
+
+  async function pickFile() {
+    // No dialog covers the screen while a large picked file is copied.
+    if (isPicking) {
+      return;
+    }
+    setIsPicking(true);
+    try {
+      const archivePath = await dispatch(pickBackupFile()).finally(() => setIsPicking(false));
+      if (archivePath !== null) {
+        const extractedBackup = await dispatch(stageBackup(archivePath, startProgress('checking')));
+        setStep({ name: 'confirming', extractedBackup });
+      }
+    } catch (error) {
+      showFailure(error);
+    }
+  }
+
+  async function confirmRestore(extractedBackup: ExtractedBackup) {
+    try {
+      await dispatch(restoreBackup(extractedBackup, startProgress('restoring')));
+    } catch (error) {
+      showFailure(error);
+      return;
+    }
+    setStep({ name: 'idle' });
+    showSuccessToast('Your diary is restored');
+    onRestored?.();
+  }
+
+  function closeDialog() {
+    setStep({ name: 'idle' });
+    if (step.name === 'confirming') {
+      dispatch(cancelRestore());
+    }
+  }
+
+  return { step, isPicking, pickFile, confirmRestore, closeDialog };
+}
