@@ -4,7 +4,7 @@ import type { CoreServices } from '../types/services';
 import * as actions from './actions';
 import { waitForCommands } from './commands';
 import { readCurrentMinute, readDeviceTime } from './readDeviceTime';
-import { createStore, type Store } from './store';
+import { createStore, type Store, type Thunk } from './store';
 import { deleteOrphanedFiles, loadData } from './thunks/appData';
 import { handleNotificationAction } from './thunks/notificationActions';
 import { dismissAnsweredReminders, syncNotifications } from './thunks/notificationSync';
@@ -62,13 +62,17 @@ function subscribeToDevice({ dispatch, getState }: Store, services: CoreServices
   });
 }
 
-/** Each handler waits for its follow-up commands, because the system may then stop the process. */
 function subscribeToNotifications({ dispatch }: Store, { notifications }: CoreServices) {
-  notifications.onAction(async action => {
-    await dispatch(handleNotificationAction(action));
+  async function runHandler(thunk: Thunk) {
+    // A process with no UI has no Retry button, so each event retries a failed load.
+    dispatch(loadData());
+    await dispatch(thunk);
+    // The system may stop the process as soon as the handler resolves.
     await dispatch(waitForCommands());
-  });
-  notifications.onDelivery(() => dispatch(syncNotifications()));
+  }
+
+  notifications.onAction(action => runHandler(handleNotificationAction(action)));
+  notifications.onDelivery(() => runHandler(syncNotifications()));
 }
 
 /** Creates the store, connects it to the services and starts loading. Needs no UI. */

@@ -39,6 +39,12 @@ export function isAnsweredBy(playtime: Playtime, sessions: readonly Session[]): 
   );
 }
 
+/** A session that starts after `playtime` does not skip it: a wrong clock can date one days ahead. */
+function isSkippedBy(playtime: Playtime, sessions: readonly Session[]): boolean {
+  const earlierSessions = sessions.filter(({ startAt }) => startAt <= playtime.playtimeAt);
+  return isAnsweredBy(playtime, earlierSessions);
+}
+
 /** The margin of two days covers sessions whose local date belongs to another time zone. */
 export function listSessionsNear(data: AppData, date: LocalDate): Session[] {
   return listSessionsInRange(data.sessionsByMonth, {
@@ -87,7 +93,7 @@ export function listUpcomingPlaytimes(
     playtimes.push(
       ...listPlaytimesOn(data, date, timeZone)
         .filter(({ playtimeAt }) => playtimeAt > startAt && playtimeAt <= endAt)
-        .filter(playtime => !isAnsweredBy(playtime, recentSessions)),
+        .filter(playtime => !isSkippedBy(playtime, recentSessions)),
     );
     if (hasEnough(playtimes)) {
       break;

@@ -1,16 +1,19 @@
 import { noop } from 'es-toolkit/function';
 import { listNotificationPlaytimes } from '../../domain/reminders/notificationContent';
+import { isAnsweredBy, listSessionsNear } from '../../domain/reminders/playtimes';
 import { getPrefillTime } from '../../domain/reminders/prefill';
 import { createSnooze } from '../../domain/reminders/snoozes';
 import { createSessionStart, getUsualPlay } from '../../domain/sessionForm';
 import type { ReminderTarget } from '../../types/reminder';
 import type { NotificationAction, ReminderNotification } from '../../types/services/notifications';
 import type { Session } from '../../types/session';
+import type { LocalDate } from '../../types/time';
 import { toIsoDateTime } from '../../utils/timeZones';
 import { reminderPressed, reminderSnoozed, sessionsLogged } from '../actions';
-import { createCommand } from '../commands';
+import { createCommand, waitForCommands } from '../commands';
 import { readCurrentMinute, readDeviceTime } from '../readDeviceTime';
 import { selectActiveCats } from '../selectors/cats';
+import { selectHasSchedulingFailed } from '../selectors/reminders';
 import { selectSession } from '../selectors/sessions';
 import type { StoreState, Thunk } from '../store';
 import { buildNewAwards } from './awards';
@@ -30,20 +33,50 @@ const requestSessionForm = createCommand(
   },
 );
 
-const snoozeReminder = createCommand(
+const saveSnoozes = createCommand(
   ({ services, getState, commit }, notification: ReminderNotification) => {
-    const { snoozeMin } = getState().data.settings;
+    const { settings } = getState().data;
     const snoozes = listNotificationPlaytimes(notification).map(playtime =>
-      createSnooze(playtime, services.clock.getTime(), snoozeMin),
+      createSnooze(playtime, services.clock.getTime(), settings, services.device.getTimeZone()),
     );
     return commit(reminderSnoozed(snoozes));
   },
 );
 
+/** Rejects if the snooze is not saved, or if the rebuild that follows fails to schedule it. */
+function snoozeReminder(notification: ReminderNotification): Thunk {
+  const isItsSnooze = ({ type, playtimeAt }: ReminderNotification) =>
+    type === 'snooze' && playtimeAt === notification.playtimeAt;
+
+  return async (dispatch, getState, { services: { notifications } }) => {
+    await dispatch(saveSnoozes(notification));
+    await dispatch(waitForCommands());
+    const hasFailed = selectHasSchedulingFailed(getState());
+    if (hasFailed && !(await notifications.listPending()).some(isItsSnooze)) {
+      throw new Error(`The snooze of notification ${notification.id} is not pending`);
+    }
+  };
+}
+
+/** A combined notification stays displayed after a session is logged for only some of its cats. */
+function listUnansweredTargets(
+  state: StoreState,
+  notification: ReminderNotification,
+  today: LocalDate,
+): ReminderTarget[] {
+  const { fireAt, playtimeAt } = notification;
+  const newSessions = listSessionsNear(state.data, today).filter(
+    ({ createdAt }) => createdAt >= fireAt,
+  );
+  return listActiveTargets(state, notification).filter(
+    target => !isAnsweredBy({ ...target, playtimeAt }, newSessions),
+  );
+}
+
 const logUsualSessions = createCommand((context, notification: ReminderNotification) => {
   const state = context.getState();
-  const { now, timeZone } = readDeviceTime(context.services);
-  const sessions = listActiveTargets(state, notification)
+  const { now, today, timeZone } = readDeviceTime(context.services);
+  const sessions = listUnansweredTargets(state, notification, today)
     .map(({ catId, slotId }): Session => ({
       // The id is derived from the playtime, so a repeated event finds its session already saved.
       id: `${slotId}/${notification.playtimeAt}`,
@@ -66,14 +99,14 @@ const logUsualSessions = createCommand((context, notification: ReminderNotificat
 /** Actions that run with no screen to show an error on, so a failure is itself a notification. */
 const BACKGROUND_ACTIONS = {
   snooze: {
-    command: snoozeReminder,
+    createThunk: snoozeReminder,
     failureMessage: {
       title: 'That reminder wasn’t snoozed',
       body: 'Pouncebook couldn’t save the snooze, so it won’t ring again.',
     },
   },
   quickLog: {
-    command: logUsualSessions,
+    createThunk: logUsualSessions,
     failureMessage: {
       title: 'That session wasn’t saved',
       body: 'Open Pouncebook to log it again.',
@@ -87,9 +120,9 @@ export function handleNotificationAction({ actionId, notification }: Notificatio
       await dispatch(requestSessionForm(notification));
       return;
     }
-    const { command, failureMessage } = BACKGROUND_ACTIONS[actionId];
+    const { createThunk, failureMessage } = BACKGROUND_ACTIONS[actionId];
     try {
-      await dispatch(command(notification));
+      await dispatch(createThunk(notification));
     } catch {
       const report = {
         id: `failure/${notification.id}`,

@@ -1,37 +1,16 @@
-import { HOUR_MS } from '../../constants/durations';
+import { isAwaitingDelivery } from '../../domain/reminders/lateDelivery';
 import { listNotificationPlaytimes } from '../../domain/reminders/notificationContent';
 import { buildNotificationPlan } from '../../domain/reminders/notificationPlan';
-import { getResumeDate, isAnsweredBy } from '../../domain/reminders/playtimes';
-import { listActiveSlots } from '../../domain/reminders/slots';
+import { isAnsweredBy } from '../../domain/reminders/playtimes';
 import { listPendingSnoozes } from '../../domain/reminders/snoozes';
-import type { AppData } from '../../types/appData';
 import type {
   NotificationScheduler,
   ReminderNotification,
 } from '../../types/services/notifications';
 import type { Session } from '../../types/session';
-import type { DeviceTime } from '../../types/time';
 import { planRebuilt, schedulingFinished } from '../actions';
 import { createCommand, type CommandContext } from '../commands';
 import { readDeviceTime } from '../readDeviceTime';
-
-/** An inexact Android alarm can be an hour late, and Doze then spaces out the queued ones. */
-const MAX_DELIVERY_DELAY_MS = 2 * HOUR_MS;
-
-/** Returns whether a pending notification is due, still applies, and may yet be displayed. */
-function isAwaitingDelivery(
-  { fireAt, targets }: ReminderNotification,
-  data: AppData,
-  { now, today }: DeviceTime,
-): boolean {
-  const delayMs = now - Date.parse(fireAt);
-  return (
-    delayMs >= 0 &&
-    delayMs <= MAX_DELIVERY_DELAY_MS &&
-    getResumeDate(data.settings, today) === null &&
-    listActiveSlots(data).some(slot => targets.some(({ slotId }) => slotId === slot.id))
-  );
-}
 
 /**
  * Cancels only obsolete ids, because cancelling and re-creating one id races on Android. Schedules
