@@ -26,10 +26,16 @@ export const noteInputSchema = z
     `Keep the note to ${MAX_NOTE_LENGTH} characters or fewer.`,
   );
 
+/** Arabic and Persian number pads type these. The last hexadecimal digit of each is its value. */
+function convertArabicDigits(text: string): string {
+  return text.replace(/[\u0660-\u0669\u06f0-\u06f9]/g, digit => String(digit.charCodeAt(0) % 16));
+}
+
 /** NFKC normalization turns full-width digits into ASCII digits. */
 export const durationInputSchema = z
   .string()
   .normalize('NFKC')
+  .overwrite(convertArabicDigits)
   .trim()
   .min(1, 'Enter how many minutes you played.')
   .regex(/^\d+$/, 'Use whole minutes, such as 15.')

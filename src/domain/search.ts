@@ -1,16 +1,22 @@
+import { deburr } from 'es-toolkit/string';
 import { weakMapMemoize } from 'reselect';
 import { MOOD_LABELS, TOY_LABELS } from '../constants/labels';
 import type { Session } from '../types/session';
 
 const ACCENTS_AND_VARIATION_SELECTORS = /[\u0300-\u036f]|\ufe0f/g;
 const APOSTROPHES = /[‘’ʼ`´′]/g;
+const QUOTATION_MARKS = /[“”„]/g;
+/** After decomposition, only letters such as ø and ł remain in this range. */
+const EXTENDED_LATIN_LETTERS = /[\u00c0-\u017f]/g;
 
-/** Removes differences of case, accent, character width and apostrophe style. */
+/** Removes differences of case, accent, character width and quote style. */
 function normalizeText(text: string): string {
   return text
     .replace(APOSTROPHES, "'")
+    .replace(QUOTATION_MARKS, '"')
     .normalize('NFKD')
     .replace(ACCENTS_AND_VARIATION_SELECTORS, '')
+    .replace(EXTENDED_LATIN_LETTERS, deburr)
     .toUpperCase();
 }
 

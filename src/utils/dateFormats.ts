@@ -54,8 +54,11 @@ export function formatRelativeDate(
   return RELATIVE_DAY_LABELS.get(countDaysBetween(today, date)) ?? formatOtherDate(date, today);
 }
 
-/** "11 – 17 Jan" or "28 Dec 2026 – 3 Jan" */
+/** "11 Jan", "11 – 17 Jan" or "28 Dec 2026 – 3 Jan" */
 export function formatDateRange({ startDate, endDate }: DateRange, today: LocalDate): string {
+  if (startDate === endDate) {
+    return formatShortDate(endDate, today);
+  }
   const isWithinMonth = getLocalMonth(startDate) === getLocalMonth(endDate);
   const startText = isWithinMonth
     ? formatWallClock(startDate, 'D')
