@@ -38,6 +38,22 @@ export function removeSession(sessionsByMonth: SessionsByMonth, session: Session
   return omitEmptyMonths({ ...sessionsByMonth, [month]: remainingSessions });
 }
 
+/** A session whose start is unchanged keeps its index among the sessions of the same minute. */
+export function replaceSession(
+  sessionsByMonth: SessionsByMonth,
+  previousSession: Session,
+  session: Session,
+): SessionsByMonth {
+  if (session.localStartAt !== previousSession.localStartAt) {
+    return addSessions(removeSession(sessionsByMonth, previousSession), [session]);
+  }
+  const month = getLocalMonth(session.localStartAt);
+  const sessions = (sessionsByMonth[month] ?? []).map(storedSession =>
+    storedSession.id === session.id ? session : storedSession,
+  );
+  return { ...sessionsByMonth, [month]: sessions };
+}
+
 export function removeCatSessions(
   sessionsByMonth: SessionsByMonth,
   catId: string,

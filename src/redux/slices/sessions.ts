@@ -1,5 +1,10 @@
 import type { Action } from '@reduxjs/toolkit';
-import { addSessions, removeCatSessions, removeSession } from '../../domain/sessionsByMonth';
+import {
+  addSessions,
+  removeCatSessions,
+  removeSession,
+  replaceSession,
+} from '../../domain/sessionsByMonth';
 import type { SessionsByMonth } from '../../types/session';
 import {
   catDeleted,
@@ -19,7 +24,7 @@ export function sessionsReducer(
   }
   if (sessionEdited.match(action)) {
     const { previousSession, session } = action.payload;
-    return addSessions(removeSession(sessionsByMonth, previousSession), [session]);
+    return replaceSession(sessionsByMonth, previousSession, session);
   }
   if (sessionDeleted.match(action)) {
     return removeSession(sessionsByMonth, action.payload.session);

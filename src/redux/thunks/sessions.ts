@@ -53,7 +53,7 @@ export const editSession = createCommand(
     const session: Session = {
       ...previousSession,
       ...fields,
-      catId: catIds[0] ?? previousSession.catId,
+      catId: requireCat(getState(), catIds[0] ?? previousSession.catId).id,
       photoUri: assignPhotoUri(services, photo),
       updatedAt: toIsoDateTime(services.clock.getTime()),
     };
