@@ -1,0 +1,250 @@
+import { fireEvent, screen } from '@testing-library/react-native';
+import { buildCat, buildSession, buildSlot, toInstant } from '../support/builders';
+import { advanceClock, launchApp, renderApp, runAndSettle, stopApp } from '../support/launchApp';
+import { listFileNames, readStoredData, readStoredSessions } from '../support/storedRecords';
+import {
+  chooseDateOrTime,
+  chooseOption,
+  enterText,
+  pressButton,
+  pressControl,
+} from '../support/userActions';
+
+const TWO_CATS = [buildCat('Miso'), buildCat('Otto')];
+
+async function launchLogForm(options) {
+  const services = await launchApp(options);
+  await pressButton('Log play');
+  return services;
+}
+
+async function launchTimer(options) {
+  const services = await launchApp({ time: '2027-03-01T12:00', ...options });
+  await pressButton('Start timer');
+  return services;
+}
+
+async function takePhoto() {
+  await pressButton(/^(Add|Change) photo$/);
+  await pressButton('Take a photo');
+}
+
+describe('logging play', () => {
+  it('repeats the last duration and toy in two presses', async () => {
+    const services = await launchLogForm({
+      sessions: [buildSession('2027-02-28T09:00', { durationMin: 15, toy: 'ball', mood: 'meh' })],
+    });
+
+    await pressButton('Save');
+
+    expect(
+      screen.getByLabelText('Miso, 15 of 20 minutes today, 1 session, streak 2 days'),
+    ).toBeOnTheScreen();
+    const [session] = await readStoredSessions(services);
+    expect(session).toMatchObject({ localStartAt: '2027-03-01T12:00', toy: 'ball', mood: 'happy' });
+  });
+
+  it('saves every edited field', async () => {
+    const services = await launchLogForm();
+
+    await chooseDateOrTime('Start date', '2027-02-27');
+    await chooseDateOrTime('Start time', '19:45');
+    await enterText('Duration in minutes', '25');
+    await chooseOption('Toy', 'Laser');
+    await pressControl('radio', 'Full zoomies');
+    await enterText('Note', ' Climbed the curtain ');
+    await pressButton('Save');
+
+    expect(await readStoredSessions(services)).toMatchObject([
+      {
+        startAt: toInstant('2027-02-27T19:45'),
+        durationMin: 25,
+        toy: 'laser',
+        mood: 'zoomies',
+        note: 'Climbed the curtain',
+      },
+    ]);
+  });
+
+  it('preselects only the cat that is due next', async () => {
+    await launchLogForm({
+      cats: TWO_CATS,
+      slots: [buildSlot('20:00'), buildSlot('18:00', { catId: 'otto' })],
+    });
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent('Otto');
+  });
+
+  it('logs a session for each selected cat', async () => {
+    await launchLogForm({ cats: TWO_CATS });
+
+    await pressControl('checkbox', 'Otto');
+    await pressButton('Save for 2 cats');
+
+    expect(screen.getByLabelText(/^Miso, 10 of 20 minutes today/)).toBeOnTheScreen();
+    expect(screen.getByLabelText(/^Otto, 10 of 20 minutes today/)).toBeOnTheScreen();
+  });
+
+  it('refuses a start in the future', async () => {
+    const services = await launchLogForm({ time: '2027-03-01T12:00' });
+
+    await chooseDateOrTime('Start time', '12:06');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
+    expect(await readStoredSessions(services)).toEqual([]);
+  });
+
+  it('saves once after a double press', async () => {
+    const services = await launchLogForm();
+    const saveButton = screen.getByRole('button', { name: 'Save' });
+
+    await runAndSettle(() => {
+      fireEvent.press(saveButton);
+      fireEvent.press(saveButton);
+    });
+
+    expect(await readStoredSessions(services)).toHaveLength(1);
+  });
+
+  it('keeps the note and photo after a failed write, for another try', async () => {
+    const services = await launchLogForm();
+    await enterText('Note', 'Caught it');
+    await takePhoto();
+    services.storage.failNextWrite();
+
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent(/Couldn’t save/);
+    await pressButton('Save');
+    const sessions = await readStoredSessions(services);
+    expect(sessions).toMatchObject([{ note: 'Caught it' }]);
+    expect(listFileNames(services)).toEqual([sessions[0].photoUri]);
+  });
+
+  it('closes an unedited form without a question', async () => {
+    await launchLogForm();
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Today’s play')).toBeOnTheScreen();
+  });
+
+  it('asks before it closes an edited form, and can keep the edits', async () => {
+    await launchLogForm();
+    await enterText('Note', 'Caught it');
+
+    await pressButton('Close');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Note')).toHaveDisplayValue('Caught it');
+  });
+});
+
+describe('the photo of a new session', () => {
+  it('is resized to 1600 px at quality 80', async () => {
+    const { images } = await launchLogForm();
+
+    await pressButton('Add photo');
+    await pressButton('Choose from library');
+
+    expect(images.resizeCalls).toMatchObject([{ options: { maxSize: 1600, quality: 80 } }]);
+  });
+
+  it('leaves no file behind when it is replaced and the form is discarded', async () => {
+    const services = await launchLogForm();
+    await takePhoto();
+    await takePhoto();
+
+    await pressButton('Close');
+    await pressButton('Discard');
+
+    expect(listFileNames(services)).toEqual([]);
+  });
+
+  it('is left out, with an explanation, when camera access is denied', async () => {
+    const services = await launchLogForm();
+    services.images.setNextPickStatus('denied');
+
+    await takePhoto();
+
+    expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
+    await pressButton('Cancel');
+    await pressButton('Save');
+    expect(await readStoredSessions(services)).toMatchObject([{ photoUri: null }]);
+  });
+});
+
+describe('the play timer', () => {
+  it('becomes a session for each of its cats, without the paused time', async () => {
+    const services = await launchTimer({ cats: TWO_CATS });
+    await pressControl('radio', 'Feather');
+    await pressControl('checkbox', 'Otto');
+    await advanceClock(services, '2027-03-01T12:05');
+    await pressButton('Pause');
+    await advanceClock(services, '2027-03-01T12:30');
+    await pressButton('Resume');
+    await advanceClock(services, '2027-03-01T12:32');
+
+    await pressButton('Finish');
+    await pressButton('Save for 2 cats');
+
+    const expectedFields = { localStartAt: '2027-03-01T12:00', durationMin: 7, toy: 'feather' };
+    expect(await readStoredSessions(services)).toMatchObject([
+      { catId: 'miso', ...expectedFields },
+      { catId: 'otto', ...expectedFields },
+    ]);
+    expect(screen.getByText('Start timer')).toBeOnTheScreen();
+  });
+
+  it('counts today’s sessions and the elapsed time toward the daily goal', async () => {
+    const services = await launchTimer({
+      sessions: [buildSession('2027-03-01T09:00', { durationMin: 10 })],
+    });
+
+    await advanceClock(services, '2027-03-01T12:04');
+
+    expect(screen.getByText('6 min to Miso’s daily goal')).toBeOnTheScreen();
+  });
+
+  it('keeps running while the app is stopped, and shows on Today', async () => {
+    const services = await launchTimer();
+
+    stopApp(services);
+    await services.advanceTo(toInstant('2027-03-01T12:14'));
+    await renderApp(services);
+
+    expect(screen.getByRole('button', { name: /Playing with Miso/ })).toHaveTextContent(/14:00/);
+  });
+
+  it('stays paused when its form is closed without saving', async () => {
+    const services = await launchTimer();
+    await advanceClock(services, '2027-03-01T12:08');
+
+    await pressButton('Finish');
+    await advanceClock(services, '2027-03-01T12:20');
+    await pressButton('Close');
+
+    expect(screen.getByRole('timer')).toHaveTextContent('8:00');
+  });
+
+  it('asks for the real duration after more than 180 minutes', async () => {
+    const services = await launchTimer();
+    await advanceClock(services, '2027-03-01T15:01');
+
+    await pressButton('Finish');
+
+    expect(screen.getByText('How long did you really play?')).toBeOnTheScreen();
+    expect(screen.getByLabelText('Duration in minutes')).toHaveDisplayValue('');
+  });
+
+  it('logs nothing when it is discarded', async () => {
+    const services = await launchTimer();
+
+    await pressButton('Discard timer');
+    await pressButton('Discard');
+
+    expect(screen.getByText('No play yet today')).toBeOnTheScreen();
+    expect((await readStoredData(services)).timer).toBeNull();
+  });
+});
