@@ -20,10 +20,12 @@ const TRANSFORMED_PACKAGES = [
 ];
 
 const transformIgnorePatterns = [`/node_modules/(?!${TRANSFORMED_PACKAGES.join('|')})`];
+const setupFilesAfterEnv = ['<rootDir>/test/support/setUpConsole.js'];
 
 /** Rules, storage and the store import no React Native module, so they run on plain Node. */
 const nodeProject = {
   displayName: 'node',
+  setupFilesAfterEnv,
   testMatch: ['<rootDir>/{src,dev,test}/**/*.test.ts'],
   testPathIgnorePatterns: ['<rootDir>/src/services/'],
   transformIgnorePatterns,
@@ -39,7 +41,7 @@ function createPlatformProject(platform) {
       '@shopify/react-native-skia/jestSetup',
       '@shopify/flash-list/jestSetup',
     ],
-    setupFilesAfterEnv: ['<rootDir>/test/support/setUpPlatformTests.js'],
+    setupFilesAfterEnv: [...setupFilesAfterEnv, '<rootDir>/test/support/setUpPlatformTests.js'],
     testMatch: ['<rootDir>/{src,dev,test}/**/*.test.tsx', '<rootDir>/src/services/**/*.test.ts'],
     transform: { '\\.mjs$': 'babel-jest' },
     transformIgnorePatterns,
