@@ -1,0 +1,185 @@
+import { noop, omit, uniq } from 'es-toolkit';
+import { waitForCommands } from '../../src/redux/commands';
+import { startStore } from '../../src/redux/startStore';
+import { cancelRestore, pickBackupFile } from '../../src/redux/thunks/restore';
+import { deleteSession } from '../../src/redux/thunks/sessionDeletion';
+import { changeSettings } from '../../src/redux/thunks/settings';
+import { startPlayTimer } from '../../src/redux/thunks/timer';
+import { listReferencedPhotoUris } from '../../src/storage/photoFiles';
+import { createTestServices } from '../support/createTestServices';
+import { launchStore } from '../support/launchStore';
+import {
+  exportArchive,
+  launchPhone,
+  listPhotoFiles,
+  OTHER_DIARY,
+  readDiary,
+  restoreArchive,
+  stageArchive,
+} from '../support/sampleDiary';
+import { editBackup, rezipArchive } from './archiveEdits';
+
+let archive;
+let backedUpDiary;
+
+beforeAll(async () => {
+  const phone = await launchPhone();
+  archive = await exportArchive(phone);
+  backedUpDiary = readDiary(phone);
+});
+
+test('after a restart, the phone holds the backup and none of its previous months', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+
+  await restoreArchive(phone, archive);
+  phone.store = await launchStore(phone.services);
+
+  expect(readDiary(phone)).toEqual(backedUpDiary);
+});
+
+test('only the restored photos remain as files', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+
+  await restoreArchive(phone, archive);
+
+  expect(listPhotoFiles(phone.services)).toEqual(listReferencedPhotoUris(phone.store.getData()));
+  expect(phone.services.files.contents.size).toBe(3);
+});
+
+test('the photo of a pending undo is deleted', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+  await phone.store.runThunk(deleteSession('fig-play'));
+
+  await restoreArchive(phone, archive);
+
+  expect(listPhotoFiles(phone.services)).not.toContain('january.jpg');
+});
+
+test('reminders are rebuilt for the restored cats', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+
+  await restoreArchive(phone, archive);
+
+  const pending = await phone.services.notifications.listPending();
+  expect(uniq(pending.map(({ targets }) => targets[0].catId))).toEqual(['miso']);
+});
+
+test('a reminder that the backup also plans is not cancelled', async () => {
+  const phone = await launchPhone();
+  const cancel = jest.spyOn(phone.services.notifications, 'cancel');
+  const cancelAll = jest.spyOn(phone.services.notifications, 'cancelAll');
+
+  await restoreArchive(phone, archive);
+
+  expect(cancel).not.toHaveBeenCalled();
+  expect(cancelAll).not.toHaveBeenCalled();
+});
+
+test('a new phone finishes onboarding but still has to ask for notifications', async () => {
+  const phone = await launchPhone({ isFreshInstall: true });
+
+  await restoreArchive(phone, archive);
+
+  expect(phone.store.getData().settings).toMatchObject({
+    onboardingCompleted: true,
+    notificationsRequested: false,
+    notificationsGranted: false,
+  });
+});
+
+test('a running timer is discarded', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+  await phone.store.runThunk(startPlayTimer('fig'));
+
+  await restoreArchive(phone, archive);
+
+  expect((await launchStore(phone.services)).getData().timer).toBeNull();
+});
+
+test('a missing photo is counted before the restore', async () => {
+  const editedArchive = await rezipArchive(files => omit(files, ['photos/january.jpg']));
+
+  const extractedBackup = await stageArchive(await launchPhone(), editedArchive);
+
+  expect(extractedBackup).toMatchObject({ photoCount: 2, missingPhotoCount: 1 });
+});
+
+test('a session whose photo is missing is restored without one', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+
+  await restoreArchive(phone, await rezipArchive(files => omit(files, ['photos/january.jpg'])));
+
+  expect(readDiary(phone).sessions.at(-1)).toMatchObject({ id: 'january', photo: null });
+});
+
+test('two records that name one photo each get a file', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+
+  await restoreArchive(phone, await editBackup(({ cats }) => (cats[1].photoUri = 'miso.jpg')));
+
+  expect(listPhotoFiles(phone.services)).toHaveLength(4);
+});
+
+test('cancelling at the confirmation leaves no staged file', async () => {
+  const phone = await launchPhone(OTHER_DIARY);
+  const previousFiles = new Map(phone.services.files.contents);
+  await stageArchive(phone, archive);
+
+  await phone.store.runThunk(cancelRestore());
+
+  expect(phone.services.files.contents).toEqual(previousFiles);
+});
+
+test('an open picker does not block other commands', async () => {
+  const { services, store } = await launchPhone();
+  jest.spyOn(services.documents, 'pickArchive').mockReturnValue(new Promise(noop));
+  store.dispatch(pickBackupFile());
+
+  await store.runThunk(changeSettings({ accent: 'pink' }));
+
+  expect(store.getData().settings.accent).toBe('pink');
+});
+
+test('the cleanup at start does not delete a file that is picked at once', async () => {
+  const services = await createTestServices();
+  services.documents.setNextArchive(archive);
+  const store = startStore(services);
+
+  const archivePath = await store.dispatch(pickBackupFile());
+  await store.dispatch(waitForCommands());
+
+  expect(await services.files.hasFile(archivePath)).toBe(true);
+});
+
+describe.each([
+  ['an unreadable month', 'sessions/2026-01', '[{"note":"Cut sho'],
+  ['unreadable cats', 'cats', '[{"name":"Fi'],
+  ['storage of a newer version', 'schemaVersion', '2'],
+])('restoring over %s', (_, key, value) => {
+  let phone;
+
+  beforeEach(async () => {
+    phone = await launchPhone(OTHER_DIARY, { [key]: value });
+    await restoreArchive(phone, archive);
+    phone.store = await launchStore(phone.services);
+  });
+
+  test('opens the whole backup', () => {
+    expect(readDiary(phone)).toEqual(backedUpDiary);
+    expect(phone.store.getState().runtime.unreadableKeys).toEqual([]);
+  });
+
+  test('quarantines the value', () => {
+    expect([...phone.services.storage.values]).toContainEqual([
+      expect.stringMatching(`^quarantine/.+/${key}$`),
+      value,
+    ]);
+  });
+
+  test('keeps the photos of that value through a second restore and its sweep', async () => {
+    await restoreArchive(phone, archive);
+    await launchStore(phone.services);
+
+    expect(listPhotoFiles(phone.services)).toContain('january.jpg');
+  });
+});

@@ -1,0 +1,101 @@
+import { screen } from '@testing-library/react-native';
+import { omit } from 'es-toolkit';
+import { toInstant } from '../support/builders';
+import { createTestServices } from '../support/createTestServices';
+import { launchApp, renderApp } from '../support/launchApp';
+import { exportArchive, launchPhone, OTHER_DIARY, SAMPLE_DIARY } from '../support/sampleDiary';
+import { pressButton } from '../support/userActions';
+import { rezipArchive } from './archiveEdits';
+
+async function pickArchive({ documents }, archive = null) {
+  documents.setNextArchive(archive ?? (await exportArchive(await launchPhone())));
+  await pressButton('Restore from a backup');
+}
+
+async function launchWithUnreadableKey(key) {
+  const services = await createTestServices(SAMPLE_DIARY);
+  services.storage.values.set(key, '[{');
+  await renderApp(services);
+  return services;
+}
+
+function expectRestoredToday() {
+  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  expect(screen.getAllByText('Otto')).not.toHaveLength(0);
+}
+
+test('Settings shows when the last backup was made', async () => {
+  await launchApp({ settings: { lastBackupAt: toInstant('2027-02-26T23:30') } });
+
+  await pressButton('Settings');
+
+  expect(screen.getByRole('button', { name: 'Back up, 3 days ago' })).toBeOnTheScreen();
+});
+
+test('a backup made while a month is unreadable says so', async () => {
+  await launchWithUnreadableKey('sessions/2027-01');
+  await pressButton('Settings');
+
+  await pressButton('Back up, Not yet');
+
+  expect(screen.getByText(/January 2027 couldn’t be read when/)).toBeOnTheScreen();
+});
+
+test('a backup that fails can be tried again', async () => {
+  const { archiver } = await launchApp(SAMPLE_DIARY);
+  jest.spyOn(archiver, 'zipDirectory').mockRejectedValueOnce(new Error('ENOSPC'));
+  await pressButton('Settings');
+  await pressButton('Back up, Not yet');
+
+  await pressButton('Try again');
+
+  expect(screen.getByText('Your backup is ready')).toBeOnTheScreen();
+});
+
+test('the confirmation says what the backup holds, lacks and replaces', async () => {
+  const services = await launchApp(OTHER_DIARY);
+  await pressButton('Settings');
+
+  await pickArchive(services, await rezipArchive(files => omit(files, ['photos/miso.jpg'])));
+
+  expect(screen.getByText('3 sessions · 2 photos')).toBeOnTheScreen();
+  expect(screen.getByText('1 photo missing')).toBeOnTheScreen();
+  expect(screen.getByText(/replaces the 1 cat, 1 session.*lose 1 session/)).toBeOnTheScreen();
+});
+
+test('a restore that cannot be saved says that nothing has changed', async () => {
+  const services = await launchApp(OTHER_DIARY);
+  await pressButton('Settings');
+  await pickArchive(services);
+  services.storage.failNextWrite();
+
+  await pressButton('Replace and restore');
+
+  expect(screen.getByText(/free space.*Nothing on this phone has changed/)).toBeOnTheScreen();
+});
+
+test('a restore from Settings opens Today', async () => {
+  const services = await launchApp(OTHER_DIARY);
+  await pressButton('Settings');
+  await pickArchive(services);
+
+  await pressButton('Replace and restore');
+
+  expectRestoredToday();
+});
+
+test('a restore from the welcome screen opens Today', async () => {
+  await pickArchive(await launchApp({ isFreshInstall: true }));
+
+  await pressButton('Restore');
+
+  expectRestoredToday();
+});
+
+test('a restore from the unreadable-storage screen opens Today', async () => {
+  await pickArchive(await launchWithUnreadableKey('cats'));
+
+  await pressButton('Replace and restore');
+
+  expectRestoredToday();
+});

@@ -1,0 +1,97 @@
+import { deleteCat } from '../../src/redux/thunks/cats';
+import { handleNotificationAction } from '../../src/redux/thunks/notificationActions';
+import {
+  deleteSession,
+  UNDO_TIMEOUT_MS,
+  undoSessionDeletion,
+} from '../../src/redux/thunks/sessionDeletion';
+import { toIsoDateTime } from '../../src/utils/timeZones';
+import { launchStore } from '../support/launchStore';
+import { launchPhone, listPhotoFiles, readDiary } from '../support/sampleDiary';
+
+let services;
+let store;
+
+beforeEach(async () => {
+  ({ services, store } = await launchPhone());
+});
+
+async function advanceTime(elapsedMs) {
+  services.clock.setTime(toIsoDateTime(services.clock.getTime() + elapsedMs));
+  await store.waitUntilIdle();
+}
+
+const readSessions = () => readDiary({ services, store }).sessions;
+
+test('undo just before the timeout brings back the session and its photo', async () => {
+  const previousSessions = readSessions();
+  await store.runThunk(deleteSession('january'));
+  await advanceTime(UNDO_TIMEOUT_MS - 1);
+
+  await store.runThunk(undoSessionDeletion());
+
+  expect(readSessions()).toEqual(previousSessions);
+});
+
+test('the photo is deleted when the undo expires', async () => {
+  await store.runThunk(deleteSession('january'));
+
+  await advanceTime(UNDO_TIMEOUT_MS);
+
+  expect(listPhotoFiles(services)).toEqual(['miso.jpg', 'february.jpg']);
+});
+
+test('an expired undo is refused', async () => {
+  await store.runThunk(deleteSession('january'));
+
+  await advanceTime(UNDO_TIMEOUT_MS);
+
+  await expect(store.runThunk(undoSessionDeletion())).rejects.toThrow('Cannot undo');
+});
+
+test('a restart during the undo period sweeps the photo', async () => {
+  await store.runThunk(deleteSession('january'));
+
+  await launchStore(services);
+
+  expect(listPhotoFiles(services)).toEqual(['miso.jpg', 'february.jpg']);
+});
+
+test('a second deletion deletes the photo of the first', async () => {
+  await store.runThunk(deleteSession('january'));
+
+  await store.runThunk(deleteSession('february'));
+
+  expect(listPhotoFiles(services)).toEqual(['miso.jpg', 'february.jpg']);
+});
+
+test('a second deletion that fails leaves the first one undoable', async () => {
+  const previousSessions = readSessions();
+  await store.runThunk(deleteSession('january'));
+  services.storage.failNextWrite();
+  await expect(store.runThunk(deleteSession('february'))).rejects.toThrow('write failure');
+
+  await store.runThunk(undoSessionDeletion());
+
+  expect(readSessions()).toEqual(previousSessions);
+});
+
+test('undo is refused after the cat is deleted', async () => {
+  await store.runThunk(deleteSession('january'));
+
+  await store.runThunk(deleteCat('miso'));
+
+  await expect(store.runThunk(undoSessionDeletion())).rejects.toThrow('Cannot undo');
+});
+
+test('undo keeps ids unique when the same reminder was logged again', async () => {
+  const [notification] = await services.notifications.listPending();
+  const quickLog = handleNotificationAction({ actionId: 'quickLog', notification });
+  await store.runThunk(quickLog);
+  await store.runThunk(deleteSession(readSessions()[0].id));
+  await store.runThunk(quickLog);
+
+  await store.runThunk(undoSessionDeletion());
+
+  expect(new Set(readSessions().map(({ id }) => id)).size).toBe(5);
+});
