@@ -6,7 +6,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     flexDirection: 'row',
     alignItems: 'center',
     justifyContent: 'center',
-    gap: 7,
+    gap: 6,
     minWidth: TOUCH_TARGET,
     maxWidth: '100%',
     paddingHorizontal: 12,
@@ -16,6 +16,6 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
-  withAvatar: { paddingLeft: 6, paddingRight: 14 },
+  withAvatar: { paddingLeft: 6, paddingRight: 12 },
   selected: { borderColor: colors.action, backgroundColor: colors.action },
 }));

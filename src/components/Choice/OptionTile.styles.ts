@@ -7,6 +7,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     alignItems: 'center',
     justifyContent: 'center',
     gap: 2,
+    paddingHorizontal: 3,
     paddingVertical: 7,
     borderRadius: RADII.field,
     borderWidth: 2,

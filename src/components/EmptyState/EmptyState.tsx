@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import type { Coat } from '../../types/cat';
 import type { Expression } from '../artwork/expressions';
 import { Button } from '../Button/Button';
@@ -17,9 +18,10 @@ interface Props {
 
 export function EmptyState({ title, message, coat = 'tabby', expression, action }: Props) {
   const styles = useStyles();
+  const mascotSize = useIsSmallScreen() ? 96 : 200;
   return (
     <View style={styles.container}>
-      <Mascot coat={coat} expression={expression} size={200} />
+      <Mascot coat={coat} expression={expression} size={mascotSize} />
       <ThemedText role="heading" variant="pageTitle" isCentered style={styles.title}>
         {title}
       </ThemedText>

@@ -9,7 +9,9 @@ import { ThemedText } from '../ThemedText/ThemedText';
 import { useStyles } from './NoticeBanner.styles';
 
 /** Below this width, at the default text size, the button moves under the text. */
-const MIN_TEXT_WIDTH = 190;
+const MIN_TEXT_WIDTH = 140;
+
+export const BANNER_ARTWORK_SIZE = 76;
 
 interface Props {
   /** A line icon, or a drawing in its place. */
@@ -23,7 +25,8 @@ interface Props {
 export function NoticeBanner({ icon: Icon, artwork, title, message, action }: Props) {
   const styles = useStyles();
   const { colors } = useAppTheme();
-  const flexBasis = MIN_TEXT_WIDTH * useWindowDimensions().fontScale;
+  const flexBasis =
+    MIN_TEXT_WIDTH * useWindowDimensions().fontScale + (Icon ? 0 : BANNER_ARTWORK_SIZE);
   return (
     <Row wraps gap={10} style={styles.banner}>
       <Row style={[styles.body, { flexBasis }]}>

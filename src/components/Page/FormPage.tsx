@@ -27,7 +27,7 @@ export function FormPage({
           Not saved yet. See the message above.
         </ThemedText>
       )}
-      {submission.status === 'failed' && (
+      {!hasFieldErrors && submission.status === 'failed' && (
         <ErrorMessage message="Couldn’t save. Check that your phone has free space, then try again." />
       )}
       <Button label={saveLabel} isBusy={submission.status === 'saving'} onPress={onSave} />

@@ -1,20 +1,22 @@
-import type { ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, ScrollView, View, type ScrollViewProps } from 'react-native';
+import type { ReactNode } from 'react';
+import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { FieldFocusContext } from '../../context/FieldFocusContext';
 import { usePageInsets } from '../../hooks/usePageInsets';
 import { useStyles } from './Page.styles';
+import { useFocusedFieldScrolling } from './useFocusedFieldScrolling';
 
 export interface PageProps {
   header?: ReactNode;
   /** Stays below the scrolling content and above the keyboard. */
   footer?: ReactNode;
-  scrollProps?: ScrollViewProps & { ref?: Ref<ScrollView> };
   children: ReactNode;
 }
 
 /** A full screen without the tab bar. */
-export function Page({ header, footer, scrollProps, children }: PageProps) {
+export function Page({ header, footer, children }: PageProps) {
   const styles = useStyles();
   const insets = usePageInsets();
+  const { scrollViewRef, scrollViewProps, revealField } = useFocusedFieldScrolling();
   const bottomPadding = { paddingBottom: insets.bottom };
   return (
     // An open keyboard covers the bottom inset, so the offset takes most of that padding back.
@@ -25,11 +27,12 @@ export function Page({ header, footer, scrollProps, children }: PageProps) {
     >
       {header && <View style={styles.header}>{header}</View>}
       <ScrollView
-        {...scrollProps}
+        {...scrollViewProps}
+        ref={scrollViewRef}
         contentContainerStyle={[styles.content, !footer && bottomPadding]}
         keyboardShouldPersistTaps="handled"
       >
-        {children}
+        <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
       </ScrollView>
       {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
     </KeyboardAvoidingView>

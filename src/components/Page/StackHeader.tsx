@@ -10,6 +10,8 @@ import { ThemedText } from '../ThemedText/ThemedText';
 
 const BACK_ICONS = { Back: ChevronLeftIcon, Close: XIcon, Minimise: ChevronDownIcon };
 
+const LONG_TITLE_LENGTH = 28;
+
 interface Props {
   title: string;
   backLabel?: keyof typeof BACK_ICONS;
@@ -24,7 +26,11 @@ export function StackHeader({ title, backLabel = 'Back', children }: Props) {
       <IconButton icon={BACK_ICONS[backLabel]} label={backLabel} onPress={navigation.goBack} />
       <Fill>
         {/* The header does not scroll, so its growth is limited to leave room for the content. */}
-        <ThemedText role="heading" variant="sectionTitle" maxFontSizeMultiplier={1.3}>
+        <ThemedText
+          role="heading"
+          variant={title.length > LONG_TITLE_LENGTH ? 'strong' : 'sectionTitle'}
+          maxFontSizeMultiplier={1.3}
+        >
           {title}
         </ThemedText>
       </Fill>

@@ -6,7 +6,7 @@ export const useStyles = createStylesHook(() => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: 8,
-    padding: 12,
+    padding: 10,
     paddingRight: 2,
   },
 }));

@@ -4,7 +4,7 @@ import { LabeledValue } from './LabeledValue';
 import { useStyles } from './StatTile.styles';
 
 /** The `minColumnWidth` for a grid of these tiles. */
-export const STAT_TILE_WIDTH = 155;
+export const STAT_TILE_WIDTH = 150;
 
 interface Props {
   label: string;

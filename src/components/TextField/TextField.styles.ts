@@ -3,6 +3,10 @@ import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors }) => ({
   field: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 6,
+    maxWidth: '100%',
     paddingHorizontal: 14,
     borderRadius: RADII.field,
     borderWidth: 2,

@@ -1,10 +1,10 @@
-import { useState, type ReactNode } from 'react';
-import { TextInput, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { useContext, useRef, useState, type ReactNode } from 'react';
+import { TextInput, View, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
+import { FieldFocusContext } from '../../context/FieldFocusContext';
 import { useAppTheme } from '../../hooks/useAppTheme';
-import { Row } from '../Layout/Row';
 import { useStyles } from './TextField.styles';
 
-interface Props extends TextInputProps {
+interface Props extends Omit<TextInputProps, 'onFocus' | 'onBlur'> {
   'aria-label': string;
   hasError?: boolean;
   leading?: ReactNode;
@@ -18,16 +18,22 @@ export function TextField({
   trailing,
   containerStyle,
   style,
-  onFocus,
-  onBlur,
   ...inputProps
 }: Props) {
   const styles = useStyles();
   const { colors, colorScheme } = useAppTheme();
+  const reportFocus = useContext(FieldFocusContext);
+  const fieldRef = useRef<View>(null);
   const [isFocused, setIsFocused] = useState(false);
+
+  function handleFocusChange(hasFocus: boolean) {
+    setIsFocused(hasFocus);
+    reportFocus(hasFocus ? fieldRef.current : null);
+  }
+
   return (
-    <Row
-      gap={6}
+    <View
+      ref={fieldRef}
       style={[
         styles.field,
         isFocused && styles.focused,
@@ -39,20 +45,14 @@ export function TextField({
       <TextInput
         {...inputProps}
         cursorColor={colors.action}
-        selectionColor={colors.indicator}
         keyboardAppearance={colorScheme}
         placeholderTextColor={colors.mutedText}
-        onFocus={event => {
-          setIsFocused(true);
-          onFocus?.(event);
-        }}
-        onBlur={event => {
-          setIsFocused(false);
-          onBlur?.(event);
-        }}
+        selectionColor={colors.indicator}
+        onFocus={() => handleFocusChange(true)}
+        onBlur={() => handleFocusChange(false)}
         style={[styles.input, style]}
       />
       {trailing}
-    </Row>
+    </View>
   );
 }

@@ -2,7 +2,7 @@ import { FONTS } from '../../constants/theme';
 import { createStylesHook } from '../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(() => ({
-  base: { flexShrink: 1, maxWidth: '100%', includeFontPadding: false },
+  base: { flexShrink: 1, minWidth: 0, maxWidth: '100%', includeFontPadding: false },
   centered: { textAlign: 'center' },
 
   timer: { fontFamily: FONTS.extraBold, fontSize: 60, letterSpacing: -1 },

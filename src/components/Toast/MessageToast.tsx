@@ -18,6 +18,8 @@ export interface MessageToastProps {
 export function MessageToast({ message, isError, action }: MessageToastProps) {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const Icon = isError ? CircleAlertIcon : CircleCheckIcon;
+  const color = isError ? 'onError' : 'page';
   useAnnouncement(message);
 
   function runAction() {
@@ -26,14 +28,12 @@ export function MessageToast({ message, isError, action }: MessageToastProps) {
   }
 
   return (
-    <Row style={styles.toast}>
-      {isError ? (
-        <CircleAlertIcon color={colors.error} />
-      ) : (
-        <CircleCheckIcon color={colors.action} />
-      )}
+    <Row style={[styles.toast, isError && styles.errorToast]}>
+      <Icon color={colors[color]} />
       <Fill accessible role="alert">
-        <ThemedText variant="strong">{message}</ThemedText>
+        <ThemedText variant="strong" color={color}>
+          {message}
+        </ThemedText>
       </Fill>
       {action && <Button label={action.label} variant="tinted" isCompact onPress={runAction} />}
     </Row>

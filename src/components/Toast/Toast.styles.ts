@@ -11,11 +11,10 @@ export const useStyles = createStylesHook(({ colors }) => ({
     paddingRight: 8,
     paddingVertical: 8,
     borderRadius: RADII.card,
-    borderWidth: 1,
-    borderColor: colors.line,
-    backgroundColor: colors.card,
+    backgroundColor: colors.text,
     boxShadow: SHADOWS.floating,
   },
+  errorToast: { backgroundColor: colors.error },
   stickerToast: {
     paddingVertical: 12,
     borderWidth: 2,

@@ -7,6 +7,7 @@ import { IconButton } from '../../components/Button/IconButton';
 import { CatSwitcher } from '../../components/Cat/CatSwitcher';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { TabHeader } from '../../components/Page/TabHeader';
+import { TabPage } from '../../components/Page/TabPage';
 import { useStoreSelector } from '../../hooks/store';
 import { useCatFilter } from '../../hooks/useCatFilter';
 import { useNextStepAction } from '../../hooks/useNextStepAction';
@@ -43,55 +44,62 @@ export function DiaryScreen() {
     setIsCalendarOpen(false);
   }
 
+  const overline = formatCount(sessionCount, 'session');
+  const noSessionsState = (
+    <EmptyState
+      coat="calico"
+      title="No sessions yet"
+      message="Every playtime you log lands here, with its photo and note."
+      action={nextStepAction}
+    />
+  );
+  if (!hasSessions) {
+    return (
+      <TabPage>
+        <TabHeader overline={overline} title="Diary" />
+        {noSessionsState}
+      </TabPage>
+    );
+  }
+
+  const isUnfiltered = query === '' && endDate === null;
   const header = (
     <View style={styles.header}>
-      <TabHeader overline={formatCount(sessionCount, 'session')} title="Diary">
-        {hasSessions && (
-          <>
-            <IconButton
-              icon={CalendarDaysIcon}
-              label="Calendar"
-              onPress={() => setIsCalendarOpen(true)}
-            />
-            <IconButton
-              icon={ShareIcon}
-              label="Export journal"
-              onPress={() => navigation.navigate('JournalExport')}
-            />
-          </>
-        )}
+      <TabHeader overline={overline} title="Diary">
+        <IconButton
+          icon={CalendarDaysIcon}
+          label="Calendar"
+          onPress={() => setIsCalendarOpen(true)}
+        />
+        <IconButton
+          icon={ShareIcon}
+          label="Export journal"
+          onPress={() => navigation.navigate('JournalExport')}
+        />
       </TabHeader>
-      {hasSessions && <SearchField query={typedQuery} onChange={text => showEntries(text, null)} />}
-      {hasSessions && <CatSwitcher cats={cats} selectedCatId={catId} onSelect={setCatId} />}
+      <SearchField query={typedQuery} onChange={text => showEntries(text, null)} />
+      <CatSwitcher cats={cats} selectedCatId={catId} onSelect={setCatId} />
       {endDate !== null && <JumpControls catId={catId} endDate={endDate} onChange={setEndDate} />}
-      {endDate === null && query === '' && <MemoryCard catId={catId} />}
+      {isUnfiltered && <MemoryCard catId={catId} />}
     </View>
   );
-  const emptyState =
-    query === '' && endDate === null ? (
-      <EmptyState
-        coat="calico"
-        title="No sessions yet"
-        message="Every playtime you log lands here, with its photo and note."
-        action={nextStepAction}
-      />
-    ) : (
-      <EmptyState
-        coat="grey"
-        expression="meh"
-        title="Nothing found"
-        message={
-          query === ''
-            ? 'No play was logged on or before that day.'
-            : 'Try a toy, a mood or a word from a note.'
-        }
-        action={{
-          label: 'Show all sessions',
-          variant: 'tinted',
-          onPress: () => showEntries('', null),
-        }}
-      />
-    );
+  const noMatchState = (
+    <EmptyState
+      coat="grey"
+      expression="meh"
+      title="Nothing found"
+      message={
+        query === ''
+          ? 'No play was logged on or before that day.'
+          : 'Try a toy, a mood or a word from a note.'
+      }
+      action={{
+        label: 'Show all sessions',
+        variant: 'tinted',
+        onPress: () => showEntries('', null),
+      }}
+    />
+  );
 
   return (
     <View style={[styles.screen, { paddingTop: insets.top }]}>
@@ -100,7 +108,7 @@ export function DiaryScreen() {
         query={query}
         endDate={endDate}
         header={header}
-        emptyState={emptyState}
+        emptyState={isUnfiltered ? noSessionsState : noMatchState}
       />
       {isCalendarOpen && (
         <CalendarSheet

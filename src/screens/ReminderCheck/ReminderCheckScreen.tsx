@@ -49,7 +49,7 @@ export function ReminderCheckScreen() {
           <ThemedText variant="detail" color="onTint">
             {problemCount === 0
               ? 'This phone is ready to ring.'
-              : 'Reminders may be late or missing until then.'}
+              : 'Reminders could be late or go missing.'}
           </ThemedText>
         </Fill>
         <Mascot

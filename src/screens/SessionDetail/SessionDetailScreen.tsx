@@ -107,7 +107,7 @@ export function SessionDetailScreen({ route, navigation }: StackScreenProps<'Ses
       {isConfirmingDelete && (
         <ConfirmationDialog
           title="Delete this session?"
-          message={`It leaves ${cat.name}’s diary and stats, with its note and photo.`}
+          message={`It will be removed from ${cat.name}’s diary and stats, along with any note and photo.`}
           confirmLabel="Delete"
           onConfirm={deleteAndClose}
           onClose={() => setIsConfirmingDelete(false)}

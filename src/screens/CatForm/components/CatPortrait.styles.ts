@@ -4,11 +4,11 @@ import { createStylesHook } from '../../../hooks/createStylesHook';
 export const useStyles = createStylesHook(() => ({
   portrait: {
     alignItems: 'center',
-    justifyContent: 'flex-end',
-    height: 260,
+    paddingTop: 50,
     paddingBottom: 14,
     borderRadius: RADII.hero,
   },
-  photo: { width: 200, height: 200, marginBottom: 12, borderRadius: RADII.pill },
+  smallPortrait: { paddingTop: 14, paddingRight: 100 },
+  photo: { aspectRatio: 1, borderRadius: RADII.pill },
   photoButton: { position: 'absolute', top: 10, right: 10 },
 }));

@@ -7,6 +7,7 @@ import { SittingCat } from '../../../components/artwork/SittingCat';
 import { Button } from '../../../components/Button/Button';
 import { Photo } from '../../../components/Photo/Photo';
 import { PhotoSheet } from '../../../components/Photo/PhotoSheet';
+import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import type { Coat, EnergyLevel } from '../../../types/cat';
 import type { PhotoDraft } from '../../../types/photo';
 import { useStyles } from './CatPortrait.styles';
@@ -26,13 +27,25 @@ interface Props {
 
 export function CatPortrait({ coat, energy, photo, onChangePhoto }: Props) {
   const styles = useStyles();
+  const isSmallScreen = useIsSmallScreen();
+  const size = isSmallScreen ? 124 : 200;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   return (
-    <View style={[styles.portrait, { backgroundColor: COAT_PALETTES[coat].background }]}>
+    <View
+      style={[
+        styles.portrait,
+        isSmallScreen && styles.smallPortrait,
+        { backgroundColor: COAT_PALETTES[coat].background },
+      ]}
+    >
       {photo ? (
-        <Photo source={photo} description="Your cat’s photo" style={styles.photo} />
+        <Photo
+          source={photo}
+          description="Your cat’s photo"
+          style={[styles.photo, { width: size }]}
+        />
       ) : (
-        <SittingCat coat={coat} expression={EXPRESSIONS[energy]} size={204} />
+        <SittingCat coat={coat} expression={EXPRESSIONS[energy]} size={size} />
       )}
       <Button
         aria-label={photo ? 'Change photo' : 'Add photo'}

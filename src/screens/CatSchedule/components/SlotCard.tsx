@@ -9,6 +9,7 @@ import { IconTile } from '../../../components/IconTile/IconTile';
 import { SLOT_TILES } from '../../../components/IconTile/slotTiles';
 import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
+import { Chevron } from '../../../components/ListRow/Chevron';
 import { DateTimeField } from '../../../components/Picker/DateTimeField';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { isInQuietHours } from '../../../domain/reminders/quietHours';
@@ -50,9 +51,12 @@ export function SlotCard({ label, slot, onChange, onRemove }: Props) {
             <ThemedText variant="detail" color="mutedText">
               {label}
             </ThemedText>
-            <ThemedText variant="sectionTitle" color={slot.enabled ? 'text' : 'mutedText'}>
-              {formatTime(slot.time)}
-            </ThemedText>
+            <Row gap={4}>
+              <ThemedText variant="sectionTitle" color={slot.enabled ? 'text' : 'mutedText'}>
+                {formatTime(slot.time)}
+              </ThemedText>
+              <Chevron kind="picker" />
+            </Row>
           </DateTimeField>
         </Fill>
         <Choice

@@ -21,9 +21,10 @@ export const useStyles = createStylesHook(({ colors }) => ({
   },
   photo: { position: 'absolute', inset: 0 },
   numberBackdrop: {
+    position: 'absolute',
+    bottom: 0,
     alignItems: 'center',
-    minWidth: 26,
-    borderRadius: RADII.pill,
+    width: '100%',
     backgroundColor: colors.backdrop,
   },
 }));

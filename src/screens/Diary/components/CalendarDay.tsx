@@ -19,7 +19,11 @@ interface Props {
 
 function DayNumber({ date, color }: { date: LocalDate; color: ColorName }) {
   return (
-    <ThemedText variant="strong" color={color} maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}>
+    <ThemedText
+      variant={color === 'onPhoto' ? 'caption' : 'strong'}
+      color={color}
+      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+    >
       {formatWallClock(date, 'D')}
     </ThemedText>
   );

@@ -57,7 +57,7 @@ export const SessionCard = memo(({ session }: { session: Session }) => {
             {detailParts.join(' · ')}
           </ThemedText>
         </Fill>
-        {!hasLargeText && <ToyTile toy={toy} />}
+        {!hasLargeText && <ToyTile toy={toy} size="small" />}
       </Row>
       {photoUri !== null && <Photo source={photoUri} style={styles.photo} />}
       {note !== '' && (

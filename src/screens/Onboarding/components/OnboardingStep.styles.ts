@@ -4,10 +4,8 @@ import { createStylesHook } from '../../../hooks/createStylesHook';
 export const useStyles = createStylesHook(({ colors }) => ({
   hero: {
     flexGrow: 1,
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-    minHeight: 260,
-    maxHeight: 420,
+    minHeight: 130,
+    maxHeight: 640,
     overflow: 'hidden',
     borderRadius: RADII.hero,
     backgroundColor: colors.artworkBackground,

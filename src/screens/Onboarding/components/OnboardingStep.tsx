@@ -7,7 +7,9 @@ import { IconTile } from '../../../components/IconTile/IconTile';
 import { Row } from '../../../components/Layout/Row';
 import { Page } from '../../../components/Page/Page';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
+import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import { useFinishOnboarding } from '../useFinishOnboarding';
+import { IllustrationCanvas } from './IllustrationCanvas';
 import { useStyles } from './OnboardingStep.styles';
 
 /** A third step exists only on Android phones that need the exact-alarm setting. */
@@ -24,6 +26,7 @@ interface Props {
 
 export function OnboardingStep({ stepNumber, illustration, title, points, children }: Props) {
   const styles = useStyles();
+  const isSmallScreen = useIsSmallScreen();
   const finishOnboarding = useFinishOnboarding();
   const stepCount = Math.max(stepNumber, USUAL_STEP_COUNT);
   const footer = (
@@ -48,7 +51,7 @@ export function OnboardingStep({ stepNumber, illustration, title, points, childr
   return (
     <Page footer={footer}>
       <View style={styles.hero}>
-        {illustration}
+        <IllustrationCanvas>{illustration}</IllustrationCanvas>
         <Button
           label="Skip"
           variant="card"
@@ -59,7 +62,7 @@ export function OnboardingStep({ stepNumber, illustration, title, points, childr
       </View>
       <ThemedText
         role="heading"
-        variant="headline"
+        variant={isSmallScreen ? 'pageTitle' : 'headline'}
         maxFontSizeMultiplier={1.5}
         style={styles.title}
       >
@@ -67,7 +70,7 @@ export function OnboardingStep({ stepNumber, illustration, title, points, childr
       </ThemedText>
       {points.map(({ icon, text }) => (
         <Row key={text}>
-          <IconTile icon={icon} color="card" />
+          <IconTile icon={icon} color="card" size={isSmallScreen ? 'small' : 'large'} />
           <ThemedText variant="strong">{text}</ThemedText>
         </Row>
       ))}

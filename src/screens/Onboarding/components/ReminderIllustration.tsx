@@ -1,5 +1,4 @@
 import type { LucideIcon } from 'lucide-react-native';
-import { View } from 'react-native';
 import { SittingCat } from '../../../components/artwork/SittingCat';
 import { IconTile } from '../../../components/IconTile/IconTile';
 import { Fill } from '../../../components/Layout/Fill';
@@ -14,7 +13,7 @@ export function ReminderIllustration({ coat, icon }: { coat: Coat; icon: LucideI
   const styles = useStyles();
   const formatTime = useTimeFormatter();
   return (
-    <View aria-hidden style={styles.reminderScene}>
+    <>
       <SittingCat coat={coat} expression="zoomies" size={220} />
       <Row style={styles.notification}>
         <IconTile icon={icon} color="notice" />
@@ -27,6 +26,6 @@ export function ReminderIllustration({ coat, icon }: { coat: Coat; icon: LucideI
           </ThemedText>
         </Fill>
       </Row>
-    </View>
+    </>
   );
 }

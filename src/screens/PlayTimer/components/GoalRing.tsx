@@ -8,6 +8,7 @@ import { calculateGoalProgress } from '../../../domain/dailyGoal';
 import { getElapsedMs } from '../../../domain/playTimer';
 import { useStoreSelector } from '../../../hooks/store';
 import { useClockValue } from '../../../hooks/useClockValue';
+import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import { selectTodaySummary } from '../../../redux/selectors/stats';
 import type { Cat } from '../../../types/cat';
 import type { PlayTimer } from '../../../types/playTimer';
@@ -17,6 +18,7 @@ import { useStyles } from './GoalRing.styles';
 /** Shows today's logged minutes plus the timer against the daily goal of `cat`. */
 export function GoalRing({ cat, timer }: { cat: Cat; timer: PlayTimer }) {
   const styles = useStyles();
+  const ringSize = useIsSmallScreen() ? 190 : 280;
   const loggedMin = useStoreSelector(state => selectTodaySummary(state, cat.id).totalMin);
   const elapsedMin = useClockValue(now => getElapsedMs(timer, now) / MINUTE_MS);
   const { fraction, remainingMin } = calculateGoalProgress(
@@ -31,8 +33,12 @@ export function GoalRing({ cat, timer }: { cat: Cat; timer: PlayTimer }) {
 
   return (
     <View style={styles.container}>
-      <ProgressRing fraction={fraction} size={272} strokeWidth={14}>
-        <BlinkingMascot coat={cat.coat} expression={isPaused ? 'neutral' : 'zoomies'} size={222} />
+      <ProgressRing fraction={fraction} size={ringSize} strokeWidth={14}>
+        <BlinkingMascot
+          coat={cat.coat}
+          expression={isPaused ? 'neutral' : 'zoomies'}
+          size={ringSize - 50}
+        />
       </ProgressRing>
       <ElapsedTime
         role="timer"

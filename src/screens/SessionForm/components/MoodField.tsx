@@ -3,6 +3,7 @@ import { OptionTile } from '../../../components/Choice/OptionTile';
 import { Columns } from '../../../components/Layout/Columns';
 import { Section } from '../../../components/Section/Section';
 import { MOOD_LABELS } from '../../../constants/labels';
+import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import type { Coat } from '../../../types/cat';
 import { MOODS, type Mood } from '../../../types/session';
 
@@ -13,6 +14,7 @@ interface Props {
 }
 
 export function MoodField({ coat, mood, onChange }: Props) {
+  const faceSize = useIsSmallScreen() ? 56 : 74;
   return (
     <Section label="Mood">
       <Columns role="radiogroup" aria-label="Mood" minColumnWidth={66} gap={8}>
@@ -23,7 +25,7 @@ export function MoodField({ coat, mood, onChange }: Props) {
             isSelected={option === mood}
             onPress={() => onChange(option)}
           >
-            <CatFace coat={coat} expression={option} size={74} />
+            <CatFace coat={coat} expression={option} size={faceSize} />
           </OptionTile>
         ))}
       </Columns>

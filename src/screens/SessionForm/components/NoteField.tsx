@@ -1,4 +1,4 @@
-import { useWindowDimensions, type TextInputProps } from 'react-native';
+import { useWindowDimensions } from 'react-native';
 import { TextField } from '../../../components/TextField/TextField';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { MAX_NOTE_LENGTH } from '../../../constants/limits';
@@ -8,13 +8,14 @@ import { useStyles } from './NoteField.styles';
 const MIN_FIELD_WIDTH = 170;
 const COUNTER_THRESHOLD = MAX_NOTE_LENGTH - 100;
 
-interface Props extends Pick<TextInputProps, 'placeholder' | 'onFocus' | 'onBlur'> {
+interface Props {
+  placeholder: string;
   note: string;
   onChange(note: string): void;
 }
 
 /** Has no `maxLength`, which would silently cut pasted text and can split an emoji. */
-export function NoteField({ note, onChange, ...inputProps }: Props) {
+export function NoteField({ placeholder, note, onChange }: Props) {
   const styles = useStyles();
   const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
   const characterCount = countCharacters(note);
@@ -26,10 +27,10 @@ export function NoteField({ note, onChange, ...inputProps }: Props) {
   );
   return (
     <TextField
-      {...inputProps}
       aria-label="Note"
       hasError={isTooLong}
       multiline
+      placeholder={placeholder}
       trailing={characterCount >= COUNTER_THRESHOLD && counter}
       value={note}
       onChangeText={onChange}

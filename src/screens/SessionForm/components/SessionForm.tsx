@@ -3,7 +3,6 @@ import { useState, type ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { CatSelector } from '../../../components/Cat/CatSelector';
 import { ErrorMessage } from '../../../components/ErrorMessage/ErrorMessage';
-import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
 import { FormPage } from '../../../components/Page/FormPage';
 import { StackHeader } from '../../../components/Page/StackHeader';
@@ -16,12 +15,10 @@ import {
   type SessionInput,
 } from '../../../domain/sessionForm';
 import { useFormSubmission } from '../../../hooks/useFormSubmission';
-import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { usePhotoDraft } from '../../../hooks/usePhotoDraft';
 import { useServices } from '../../../hooks/useServices';
 import type { Cat } from '../../../types/cat';
 import type { PhotoDraft } from '../../../types/photo';
-import { useScrollToEndWhileFocused } from '../useScrollToEndWhileFocused';
 import { DurationField } from './DurationField';
 import { MoodField } from './MoodField';
 import { NoteField } from './NoteField';
@@ -30,7 +27,7 @@ import { StartField } from './StartField';
 import { ToyField } from './ToyField';
 
 /** Below this screen width, at the default text size, the start field moves out of the header. */
-const MIN_WIDTH_FOR_HEADER_FIELD = 375;
+const MIN_WIDTH_FOR_HEADER_FIELD = 385;
 
 interface Props {
   title: string;
@@ -61,9 +58,8 @@ export function SessionForm({
   const { photo, setPhoto, hasPhotoChanged } = usePhotoDraft(storedPhotoUri);
   const values = { ...getDefaultValues(edits.catIds), ...edits };
   const submission = useFormSubmission(hasPhotoChanged || !isEqual(values, getDefaultValues()));
-  const { scrollProps, focusProps } = useScrollToEndWhileFocused();
-  const { width, onLayout } = useLayoutWidth(MIN_WIDTH_FOR_HEADER_FIELD);
-  const hasWideHeader = width >= MIN_WIDTH_FOR_HEADER_FIELD * useWindowDimensions().fontScale;
+  const { width, fontScale } = useWindowDimensions();
+  const hasWideHeader = width >= MIN_WIDTH_FOR_HEADER_FIELD * fontScale;
 
   const editValues = (changes: Partial<SessionFormValues>) =>
     setEdits(current => ({ ...current, ...changes }));
@@ -92,53 +88,50 @@ export function SessionForm({
   );
 
   return (
-    <Fill onLayout={onLayout}>
-      <FormPage
-        header={
-          <StackHeader title={title} backLabel="Close">
-            {hasWideHeader && startField}
-          </StackHeader>
-        }
-        submission={submission}
-        hasFieldErrors={error !== undefined}
-        saveLabel={selectedCats.length > 1 ? `Save for ${selectedCats.length} cats` : 'Save'}
-        scrollProps={scrollProps}
-        onSave={saveForm}
-      >
-        {!hasWideHeader && <Row>{startField}</Row>}
-        {startError !== undefined && <ErrorMessage message={startError} />}
-        {children}
-        <Section label="Who played" error={getFieldError(error, 'catIds')}>
-          <CatSelector
-            cats={cats}
-            selectedCatIds={values.catIds}
-            allowsMultiple={allowsMultipleCats}
-            onChange={catIds => editValues({ catIds })}
+    <FormPage
+      header={
+        <StackHeader title={title} backLabel="Close">
+          {hasWideHeader && startField}
+        </StackHeader>
+      }
+      submission={submission}
+      hasFieldErrors={error !== undefined}
+      saveLabel={selectedCats.length > 1 ? `Save for ${selectedCats.length} cats` : 'Save'}
+
+      onSave={saveForm}
+    >
+      {!hasWideHeader && <Row>{startField}</Row>}
+      {startError !== undefined && <ErrorMessage message={startError} />}
+      {children}
+      <Section label="Who played" error={getFieldError(error, 'catIds')}>
+        <CatSelector
+          cats={cats}
+          selectedCatIds={values.catIds}
+          allowsMultiple={allowsMultipleCats}
+          onChange={catIds => editValues({ catIds })}
+        />
+      </Section>
+      <DurationField
+        text={values.durationMin}
+        error={getFieldError(error, 'durationMin')}
+        onChange={durationMin => editValues({ durationMin })}
+      />
+      <ToyField toy={values.toy} onChange={toy => editValues({ toy })} />
+      <MoodField
+        coat={selectedCats[0]?.coat ?? 'tabby'}
+        mood={values.mood}
+        onChange={mood => editValues({ mood })}
+      />
+      <Section label="Keep the moment" error={getFieldError(error, 'note')}>
+        <Row wraps gap={8}>
+          <PhotoField photo={photo} onChange={setPhoto} />
+          <NoteField
+            note={values.note}
+            placeholder={`What did ${summarizeCatNames(selectedCats) || 'they'} get up to?`}
+            onChange={note => editValues({ note })}
           />
-        </Section>
-        <DurationField
-          text={values.durationMin}
-          error={getFieldError(error, 'durationMin')}
-          onChange={durationMin => editValues({ durationMin })}
-        />
-        <ToyField toy={values.toy} onChange={toy => editValues({ toy })} />
-        <MoodField
-          coat={selectedCats[0]?.coat ?? 'tabby'}
-          mood={values.mood}
-          onChange={mood => editValues({ mood })}
-        />
-        <Section label="Keep the moment" error={getFieldError(error, 'note')}>
-          <Row wraps gap={8}>
-            <PhotoField photo={photo} onChange={setPhoto} />
-            <NoteField
-              {...focusProps}
-              note={values.note}
-              placeholder={`What did ${summarizeCatNames(selectedCats) || 'they'} get up to?`}
-              onChange={note => editValues({ note })}
-            />
-          </Row>
-        </Section>
-      </FormPage>
-    </Fill>
+        </Row>
+      </Section>
+    </FormPage>
   );
 }

@@ -44,7 +44,7 @@ export function StartField({ start, hasError, onChange }: Props) {
         onChange={nextDate => changeStart(nextDate, time)}
         style={styles.segment}
       >
-        <ClockIcon color={colors.text} size={17} />
+        {date === today && <ClockIcon color={colors.text} size={17} />}
         <ThemedText variant="detailStrong">{dateText}</ThemedText>
       </DateTimeField>
       <View style={styles.divider} />

@@ -15,6 +15,7 @@ import { describeDayMinutes, layOutBars } from '../chartData';
 import { useStyles } from './WeekChart.styles';
 
 const PLOT_HEIGHT = 132;
+const BAR_RADIUS = 4;
 const GRID_LINE_FRACTIONS = [0, 0.5, 1];
 
 interface Props {
@@ -85,7 +86,7 @@ export function WeekChart({ cats, days, today, selectedDate, onSelect }: Props) 
           <Canvas style={plotSize}>
             <Group origin={{ x: 0, y: PLOT_HEIGHT }} transform={transform}>
               {bars.map(({ key, ...bar }) => (
-                <RoundedRect key={key} {...bar} r={4} />
+                <RoundedRect key={key} {...bar} r={Math.min(BAR_RADIUS, bar.height / 4)} />
               ))}
             </Group>
           </Canvas>

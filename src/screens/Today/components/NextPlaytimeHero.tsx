@@ -5,7 +5,6 @@ import TimerIcon from 'lucide-react-native/icons/timer';
 import { useWindowDimensions, View } from 'react-native';
 import { Button } from '../../../components/Button/Button';
 import { BlinkingMascot } from '../../../components/Cat/BlinkingMascot';
-import { Columns } from '../../../components/Layout/Columns';
 import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
@@ -13,6 +12,7 @@ import { Touchable } from '../../../components/Touchable/Touchable';
 import { filterCatsById } from '../../../domain/cats';
 import { useStoreSelector } from '../../../hooks/store';
 import { useCommandRunner } from '../../../hooks/useCommandRunner';
+import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { selectCats } from '../../../redux/selectors/cats';
 import { selectNextReminder } from '../../../redux/selectors/reminders';
@@ -44,6 +44,8 @@ export function NextPlaytimeHero({ catId, fallbackCat }: Props) {
   const { width, onLayout } = useLayoutWidth(320);
   const { fontScale } = useWindowDimensions();
   const mascotSize = Math.min(MAX_MASCOT_SIZE, Math.floor(width - TEXT_WIDTH * fontScale));
+
+  const buttonProps = { isCompact: useIsSmallScreen(), style: styles.button };
 
   async function openTimer() {
     if (await runCommand(startPlayTimer(cat.id))) {
@@ -79,19 +81,21 @@ export function NextPlaytimeHero({ catId, fallbackCat }: Props) {
           )}
         </Row>
       </View>
-      <Columns minColumnWidth={148}>
+      <Row wraps gap={8}>
         <Button
+          {...buttonProps}
           label="Log play"
           icon={PlusIcon}
           onPress={() => navigation.navigate('LogSession', { catIds: [cat.id] })}
         />
         <Button
+          {...buttonProps}
           label={hasTimer ? 'Open timer' : 'Start timer'}
           icon={TimerIcon}
           variant="card"
           onPress={openTimer}
         />
-      </Columns>
+      </Row>
     </View>
   );
 }

@@ -18,12 +18,19 @@ import { formatRelativeDate } from '../../../utils/dateFormats';
 import { formatCountdown } from '../../../utils/durationFormats';
 import { getLocalDate, getTimeOfDay } from '../../../utils/localDates';
 import { toLocalDateTime } from '../../../utils/timeZones';
+import { useStyles } from './NextPlaytimeHero.styles';
 
 /** Its own component, so that a clock tick re-renders nothing else. */
 function Countdown({ fireAt }: { fireAt: IsoDateTime }) {
+  const styles = useStyles();
   const text = useClockValue(now => formatCountdown(Date.parse(fireAt) - now));
   return (
-    <ThemedText variant="countdown" color="onTint" maxFontSizeMultiplier={1.35}>
+    <ThemedText
+      variant="countdown"
+      color="onTint"
+      maxFontSizeMultiplier={1.35}
+      style={text.length > '1h 24m'.length && styles.longCountdown}
+    >
       {text}
     </ThemedText>
   );
