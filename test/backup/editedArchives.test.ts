@@ -87,6 +87,7 @@ test.each([
     'more than one backup',
     () => rezipArchive(files => ({ ...files, ...addPrefix(files, 'older/') })),
   ],
+  ['a version in quotes', 'invalid “version”', () => editBackup(backup => (backup.version = '1'))],
   ['truncated JSON', 'is cut short', () => transformJson(json => json.slice(0, -20))],
   [
     'a newer version',

@@ -52,7 +52,7 @@ export function BackupSummary({ contents }: { contents: BackupContents }) {
         <NoticeBanner
           icon={ImageOffIcon}
           title={`${formatCount(missingPhotoCount, 'photo')} missing`}
-          message="No cat or session is left out because of it."
+          message="Notes aren’t affected."
         />
       )}
       {unreadableMonths.length > 0 && (

@@ -42,7 +42,7 @@ export function RestoreDialog({ flow }: { flow: RestoreFlow }) {
         : 'Pouncebook couldn’t read or save on this phone. Check that it has free space, then try again.';
       return (
         <StepDialog
-          title="Couldn’t restore that file"
+          title="Couldn’t restore"
           message={`${cause} Nothing on this phone has changed.`}
           onClose={closeDialog}
         >

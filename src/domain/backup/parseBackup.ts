@@ -45,8 +45,10 @@ const sessionSchema = z.object({
   updatedAt: instantSchema,
 }) satisfies z.ZodType<Session>;
 
+const formatSchema = z.object({ format: z.literal(BACKUP_FORMAT) });
+
 /** The fields that every version of the format has. */
-const headerSchema = z.object({ format: z.literal(BACKUP_FORMAT), version: z.number() });
+const headerSchema = formatSchema.extend({ version: z.number() });
 
 /** Leaves the records to `parseRecords`, which stops at the first invalid one. */
 const documentSchema = headerSchema.extend({
@@ -117,11 +119,10 @@ function assertConsistency({ cats, slots, prefs, awards, sessions }: Backup): vo
 
 /** Returns `value` with normalized instants and no unknown fields, or throws `BackupError`. */
 export function parseBackup(value: unknown): Backup {
-  const header = headerSchema.safeParse(value);
-  if (!header.success) {
+  if (!formatSchema.safeParse(value).success) {
     throw new BackupError({ code: 'foreignFile' });
   }
-  if (header.data.version > BACKUP_VERSION) {
+  if (parseValue(headerSchema, value).version > BACKUP_VERSION) {
     throw new BackupError({ code: 'newerVersion' });
   }
 
