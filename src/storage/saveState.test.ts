@@ -1,0 +1,34 @@
+import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
+import { buildData, buildSession } from '../../test/support/builders';
+import { EMPTY_DATA } from '../constants/defaults';
+import { addSessions } from '../domain/sessionsByMonth';
+import { loadState } from './loadState';
+import { replaceState, saveState } from './saveState';
+
+const DATA = buildData({ sessions: [buildSession('2027-01-10T18:00')] });
+
+test('saveState writes only the month that changed', async () => {
+  const storage = createFakeStorage();
+  const sessionsByMonth = addSessions(DATA.sessionsByMonth, [buildSession('2027-02-10T18:00')]);
+
+  await saveState(storage, DATA, { ...DATA, sessionsByMonth });
+
+  expect(await storage.getAllKeys()).toEqual(['sessions/2027-02', 'schemaVersion']);
+});
+
+test('saveState writes nothing when no reference changed', async () => {
+  const storage = createFakeStorage();
+
+  await saveState(storage, DATA, { ...DATA });
+
+  expect(await storage.getAllKeys()).toEqual([]);
+});
+
+test('replaceState empties the key that continued an unreadable month', async () => {
+  const storage = createFakeStorage();
+  await saveState(storage, EMPTY_DATA, DATA, ['sessions/2027-01']);
+
+  await replaceState(storage, EMPTY_DATA, {});
+
+  expect((await loadState(storage)).data).toEqual(EMPTY_DATA);
+});
