@@ -27,11 +27,15 @@ export const PAGE_MARGIN = 20;
 export const TOUCH_TARGET = 48;
 export const TAB_BAR_HEIGHT = 68;
 
-/** Limits the growth of text in a grid of fixed-width cells, such as the tab bar or a calendar. */
-export const MAX_GRID_FONT_SCALE = 1.2;
-
-/** From this text size, a row drops decorative pictures to leave its width to the text. */
-export const LARGE_FONT_SCALE = 1.5;
+/** Text follows the system size without limit, except where that would hide other content. */
+export const MAX_FONT_SCALES = {
+  /** Cells of a fixed width, such as those of the tab bar or a calendar. */
+  grid: 1.2,
+  /** Headers, toasts and other text that does not scroll. */
+  pinned: 1.3,
+  /** Titles and button labels, which are large to begin with. */
+  title: 1.5,
+};
 
 /** The horizontal layout of every page. On a tablet it is a centered column. */
 export const PAGE_COLUMN = {

@@ -8,7 +8,7 @@ import HouseIcon from 'lucide-react-native/icons/house';
 import { View } from 'react-native';
 import { ThemedText } from '../components/ThemedText/ThemedText';
 import { Touchable } from '../components/Touchable/Touchable';
-import { MAX_GRID_FONT_SCALE } from '../constants/theme';
+import { MAX_FONT_SCALES } from '../constants/theme';
 import { useAppTheme } from '../hooks/useAppTheme';
 import { usePageInsets } from '../hooks/usePageInsets';
 import type { TabRoutes } from '../types/navigation';
@@ -51,7 +51,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
               <ThemedText
                 variant="caption"
                 color={color}
-                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
               >
                 {route.name}
               </ThemedText>

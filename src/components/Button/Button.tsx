@@ -1,6 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import { ActivityIndicator } from 'react-native';
-import type { ColorName } from '../../constants/theme';
+import { MAX_FONT_SCALES, type ColorName } from '../../constants/theme';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { ThemedText } from '../ThemedText/ThemedText';
 import { Touchable, type TouchableProps } from '../Touchable/Touchable';
@@ -47,7 +47,12 @@ export function Button({
     >
       {isBusy && <ActivityIndicator aria-hidden color={color} />}
       {Icon && !isBusy && <Icon color={color} size={20} strokeWidth={2.4} />}
-      <ThemedText variant={isCompact ? 'strong' : 'cardTitle'} color={colorName} isCentered>
+      <ThemedText
+        variant={isCompact ? 'strong' : 'cardTitle'}
+        color={colorName}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+        isCentered
+      >
         {label}
       </ThemedText>
     </Touchable>

@@ -10,9 +10,5 @@ export function ElapsedTime({
   ...textProps
 }: ComponentProps<typeof ThemedText> & { timer: PlayTimer }) {
   const text = useClockValue(now => formatElapsedTime(getElapsedMs(timer, now)));
-  return (
-    <ThemedText {...textProps} maxFontSizeMultiplier={1.2}>
-      {text}
-    </ThemedText>
-  );
+  return <ThemedText {...textProps}>{text}</ThemedText>;
 }

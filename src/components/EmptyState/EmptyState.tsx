@@ -1,5 +1,6 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
+import { MAX_FONT_SCALES } from '../../constants/theme';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import type { Coat } from '../../types/cat';
 import type { Expression } from '../artwork/expressions';
@@ -22,7 +23,13 @@ export function EmptyState({ title, message, coat = 'tabby', expression, action 
   return (
     <View style={styles.container}>
       <Mascot coat={coat} expression={expression} size={mascotSize} />
-      <ThemedText role="heading" variant="pageTitle" isCentered style={styles.title}>
+      <ThemedText
+        role="heading"
+        variant="pageTitle"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+        isCentered
+        style={styles.title}
+      >
         {title}
       </ThemedText>
       <ThemedText color="mutedText" isCentered style={styles.message}>

@@ -1,5 +1,6 @@
 import type { LucideIcon } from 'lucide-react-native';
 import type { ReactNode } from 'react';
+import { useHasLargeText } from '../../hooks/useHasLargeText';
 import { IconTile } from '../IconTile/IconTile';
 import { Fill } from '../Layout/Fill';
 import { Row } from '../Layout/Row';
@@ -21,9 +22,10 @@ export function RowContent({
   accessory,
 }: RowContentProps & { accessory?: ReactNode }) {
   const styles = useStyles();
+  const hasLargeText = useHasLargeText();
   return (
     <Row style={styles.row}>
-      <IconTile icon={icon} size="small" />
+      {!hasLargeText && <IconTile icon={icon} size="small" />}
       <Fill>
         <Row wraps isSpread gap={8} lineGap={0}>
           <ThemedText variant="strong">{title}</ThemedText>

@@ -1,3 +1,4 @@
+import { MAX_FONT_SCALES } from '../../constants/theme';
 import type { FormSubmission } from '../../hooks/useFormSubmission';
 import { Button } from '../Button/Button';
 import { ConfirmationDialog } from '../Dialog/ConfirmationDialog';
@@ -23,7 +24,12 @@ export function FormPage({
   const footer = (
     <>
       {hasFieldErrors && (
-        <ThemedText variant="detail" color="error" isCentered>
+        <ThemedText
+          maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
+          variant="detail"
+          color="error"
+          isCentered
+        >
           Not saved yet. See the message above.
         </ThemedText>
       )}

@@ -16,7 +16,7 @@ export interface PageProps {
 export function Page({ header, footer, children }: PageProps) {
   const styles = useStyles();
   const insets = usePageInsets();
-  const { scrollViewRef, scrollViewProps, revealField } = useFocusedFieldScrolling();
+  const { scrollViewRef, contentRef, scrollViewProps, revealField } = useFocusedFieldScrolling();
   const bottomPadding = { paddingBottom: insets.bottom };
   return (
     // An open keyboard covers the bottom inset, so the offset takes most of that padding back.
@@ -29,10 +29,12 @@ export function Page({ header, footer, children }: PageProps) {
       <ScrollView
         {...scrollViewProps}
         ref={scrollViewRef}
-        contentContainerStyle={[styles.content, !footer && bottomPadding]}
+        contentContainerStyle={styles.scrollContainer}
         keyboardShouldPersistTaps="handled"
       >
-        <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
+        <View ref={contentRef} style={[styles.content, !footer && bottomPadding]}>
+          <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
+        </View>
       </ScrollView>
       {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}
     </KeyboardAvoidingView>

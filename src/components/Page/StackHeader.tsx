@@ -3,6 +3,7 @@ import ChevronDownIcon from 'lucide-react-native/icons/chevron-down';
 import ChevronLeftIcon from 'lucide-react-native/icons/chevron-left';
 import XIcon from 'lucide-react-native/icons/x';
 import type { ReactNode } from 'react';
+import { MAX_FONT_SCALES } from '../../constants/theme';
 import { IconButton } from '../Button/IconButton';
 import { Fill } from '../Layout/Fill';
 import { Row } from '../Layout/Row';
@@ -25,11 +26,10 @@ export function StackHeader({ title, backLabel = 'Back', children }: Props) {
     <Row>
       <IconButton icon={BACK_ICONS[backLabel]} label={backLabel} onPress={navigation.goBack} />
       <Fill>
-        {/* The header does not scroll, so its growth is limited to leave room for the content. */}
         <ThemedText
           role="heading"
           variant={title.length > LONG_TITLE_LENGTH ? 'strong' : 'sectionTitle'}
-          maxFontSizeMultiplier={1.3}
+          maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
         >
           {title}
         </ThemedText>

@@ -1,4 +1,5 @@
 import type { ReactNode } from 'react';
+import { MAX_FONT_SCALES } from '../../constants/theme';
 import { Fill } from '../Layout/Fill';
 import { Row } from '../Layout/Row';
 import { ThemedText } from '../ThemedText/ThemedText';
@@ -17,7 +18,11 @@ export function TabHeader({ overline, title, children }: Props) {
         <ThemedText variant="detail" color="mutedText">
           {overline}
         </ThemedText>
-        <ThemedText role="heading" variant="pageTitle" maxFontSizeMultiplier={1.5}>
+        <ThemedText
+          role="heading"
+          variant="pageTitle"
+          maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+        >
           {title}
         </ThemedText>
       </Fill>

@@ -1,4 +1,4 @@
-import { useCallback, useRef, type RefObject } from 'react';
+import { useCallback, useRef } from 'react';
 import type { ScrollView, ScrollViewProps, View } from 'react-native';
 
 const FIELD_MARGIN = 12;
@@ -24,8 +24,6 @@ export function useFocusedFieldScrolling() {
   }, []);
 
   const scrollViewProps: ScrollViewProps = {
-    // The declared type of `innerViewRef` leaves out the null that every ref starts with.
-    innerViewRef: contentRef as RefObject<View>,
     scrollEventThrottle: 100,
     onScroll({ nativeEvent }) {
       viewportRef.current.offsetY = nativeEvent.contentOffset.y;
@@ -36,5 +34,5 @@ export function useFocusedFieldScrolling() {
     },
   };
 
-  return { scrollViewRef, scrollViewProps, revealField };
+  return { scrollViewRef, contentRef, scrollViewProps, revealField };
 }

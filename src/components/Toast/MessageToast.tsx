@@ -1,6 +1,7 @@
 import CircleAlertIcon from 'lucide-react-native/icons/circle-alert';
 import CircleCheckIcon from 'lucide-react-native/icons/circle-check';
 import Toast from 'react-native-toast-message';
+import { MAX_FONT_SCALES } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { Button } from '../Button/Button';
@@ -31,7 +32,7 @@ export function MessageToast({ message, isError, action }: MessageToastProps) {
     <Row style={[styles.toast, isError && styles.errorToast]}>
       <Icon color={colors[color]} />
       <Fill accessible role="alert">
-        <ThemedText variant="strong" color={color}>
+        <ThemedText maxFontSizeMultiplier={MAX_FONT_SCALES.pinned} variant="strong" color={color}>
           {message}
         </ThemedText>
       </Fill>

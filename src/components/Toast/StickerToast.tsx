@@ -3,6 +3,7 @@ import { useEffect } from 'react';
 import Animated, { useAnimatedStyle, useSharedValue, withSpring } from 'react-native-reanimated';
 import Toast from 'react-native-toast-message';
 import { STICKER_LABELS } from '../../constants/labels';
+import { MAX_FONT_SCALES } from '../../constants/theme';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
 import type { StickerKey } from '../../types/sticker';
 import { StickerBadge } from '../artwork/StickerBadge';
@@ -35,10 +36,14 @@ function EarnedStickerRow({ stickerKey, catNames }: EarnedSticker) {
         <StickerBadge stickerKey={stickerKey} size={68} />
       </Animated.View>
       <Fill>
-        <ThemedText variant="detail" color="onTint">
+        <ThemedText maxFontSizeMultiplier={MAX_FONT_SCALES.pinned} variant="detail" color="onTint">
           New sticker for {catNames}
         </ThemedText>
-        <ThemedText variant="sectionTitle" color="onTint">
+        <ThemedText
+          maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
+          variant="sectionTitle"
+          color="onTint"
+        >
           {STICKER_LABELS[stickerKey]}
         </ThemedText>
       </Fill>

@@ -7,6 +7,7 @@ import { Page } from '../../components/Page/Page';
 import { StackHeader } from '../../components/Page/StackHeader';
 import { ThemedText } from '../../components/ThemedText/ThemedText';
 import { showSuccessToast } from '../../components/Toast/showToast';
+import { MAX_FONT_SCALES } from '../../constants/theme';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useReminderHealth } from '../../hooks/useReminderHealth';
 import { enableNotifications } from '../../redux/thunks/notificationPermission';
@@ -43,7 +44,11 @@ export function ReminderCheckScreen() {
     >
       <Row style={styles.summary}>
         <Fill>
-          <ThemedText variant="pageTitle" color="onTint" maxFontSizeMultiplier={1.3}>
+          <ThemedText
+            variant="pageTitle"
+            color="onTint"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
+          >
             {problemCount === 0 ? 'All good' : `${formatCount(problemCount, 'thing')} to fix`}
           </ThemedText>
           <ThemedText variant="detail" color="onTint">

@@ -5,7 +5,6 @@ import TrashIcon from 'lucide-react-native/icons/trash';
 import { useState } from 'react';
 import { CatFace } from '../../components/artwork/CatFace';
 import { Button } from '../../components/Button/Button';
-import { IconButton } from '../../components/Button/IconButton';
 import { Card } from '../../components/Card/Card';
 import { ConfirmationDialog } from '../../components/Dialog/ConfirmationDialog';
 import { IconTile } from '../../components/IconTile/IconTile';
@@ -59,15 +58,7 @@ export function SessionDetailScreen({ route, navigation }: StackScreenProps<'Ses
 
   return (
     <Page
-      header={
-        <StackHeader title="Session">
-          <IconButton
-            icon={TrashIcon}
-            label="Delete session"
-            onPress={() => setIsConfirmingDelete(true)}
-          />
-        </StackHeader>
-      }
+      header={<StackHeader title="Session" />}
       footer={
         <Button
           label="Edit"
@@ -104,6 +95,12 @@ export function SessionDetailScreen({ route, navigation }: StackScreenProps<'Ses
           </Card>
         </Section>
       )}
+      <Button
+        label="Delete session"
+        icon={TrashIcon}
+        variant="destructiveCard"
+        onPress={() => setIsConfirmingDelete(true)}
+      />
       {isConfirmingDelete && (
         <ConfirmationDialog
           title="Delete this session?"

@@ -6,6 +6,7 @@ import { Columns } from '../../../components/Layout/Columns';
 import { Row } from '../../../components/Layout/Row';
 import { ProgressRing } from '../../../components/Progress/ProgressRing';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { formatCatTraits } from '../../../domain/cats';
 import { calculateGoalProgress } from '../../../domain/dailyGoal';
 import { useStoreSelector } from '../../../hooks/store';
@@ -42,7 +43,12 @@ export function ProfileSummary({ cat }: { cat: Cat }) {
           </ProgressRing>
         </View>
         <View>
-          <ThemedText role="heading" variant="pageTitle" maxFontSizeMultiplier={1.5} isCentered>
+          <ThemedText
+            role="heading"
+            variant="pageTitle"
+            maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+            isCentered
+          >
             {cat.name}
           </ThemedText>
           <ThemedText color="mutedText" isCentered>

@@ -12,6 +12,7 @@ import { Row } from '../../../components/Layout/Row';
 import { Chevron } from '../../../components/ListRow/Chevron';
 import { DateTimeField } from '../../../components/Picker/DateTimeField';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { isInQuietHours } from '../../../domain/reminders/quietHours';
 import { isMissingWeekday } from '../../../domain/reminders/slots';
 import { useStoreSelector } from '../../../hooks/store';
@@ -52,7 +53,11 @@ export function SlotCard({ label, slot, onChange, onRemove }: Props) {
               {label}
             </ThemedText>
             <Row gap={4}>
-              <ThemedText variant="sectionTitle" color={slot.enabled ? 'text' : 'mutedText'}>
+              <ThemedText
+                variant="sectionTitle"
+                maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+                color={slot.enabled ? 'text' : 'mutedText'}
+              >
                 {formatTime(slot.time)}
               </ThemedText>
               <Chevron kind="picker" />

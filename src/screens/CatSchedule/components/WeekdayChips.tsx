@@ -2,7 +2,7 @@ import { xor } from 'es-toolkit/array';
 import { View } from 'react-native';
 import { Choice } from '../../../components/Choice/Choice';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
-import { MAX_GRID_FONT_SCALE } from '../../../constants/theme';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { WEEKDAYS } from '../../../constants/weekdays';
 import type { Weekday } from '../../../types/time';
 import { useStyles } from './WeekdayChips.styles';
@@ -32,7 +32,7 @@ export function WeekdayChips({ slotLabel, weekdays, onChange }: Props) {
               <ThemedText
                 variant="strong"
                 color={isSelected ? 'onTint' : 'mutedText'}
-                maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+                maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
               >
                 {name[0]}
               </ThemedText>

@@ -10,33 +10,40 @@ import { Photo } from '../../../components/Photo/Photo';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { formatCatTraits } from '../../../domain/cats';
 import { useStoreSelector } from '../../../hooks/store';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { selectScheduleSummary } from '../../../redux/selectors/reminders';
 import { selectTodaySummary } from '../../../redux/selectors/stats';
 import type { Cat } from '../../../types/cat';
 import { useStyles } from './CatCard.styles';
+
+function Portrait({ cat }: { cat: Cat }) {
+  const styles = useStyles();
+  const drawing = <SittingCat coat={cat.coat} size={80} />;
+  return cat.photoUri === null ? (
+    <View
+      style={[
+        styles.portrait,
+        styles.drawing,
+        { backgroundColor: COAT_PALETTES[cat.coat].background },
+      ]}
+    >
+      {drawing}
+    </View>
+  ) : (
+    <Photo source={cat.photoUri} placeholder={drawing} style={styles.portrait} />
+  );
+}
 
 export function CatCard({ cat }: { cat: Cat }) {
   const styles = useStyles();
   const navigation = useNavigation();
   const { streak } = useStoreSelector(state => selectTodaySummary(state, cat.id));
   const scheduleSummary = useStoreSelector(state => selectScheduleSummary(state, cat.id));
-  const drawing = <SittingCat coat={cat.coat} size={80} />;
+  const hasLargeText = useHasLargeText();
 
   return (
     <Card onPress={() => navigation.navigate('CatProfile', { catId: cat.id })} style={styles.card}>
-      {cat.photoUri === null ? (
-        <View
-          style={[
-            styles.portrait,
-            styles.drawing,
-            { backgroundColor: COAT_PALETTES[cat.coat].background },
-          ]}
-        >
-          {drawing}
-        </View>
-      ) : (
-        <Photo source={cat.photoUri} placeholder={drawing} style={styles.portrait} />
-      )}
+      {!hasLargeText && <Portrait cat={cat} />}
       <Fill style={styles.summary}>
         {cat.archived ? (
           <ThemedText variant="cardTitle">{cat.name}</ThemedText>

@@ -2,7 +2,7 @@ import { View } from 'react-native';
 import { Photo } from '../../../components/Photo/Photo';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { Touchable } from '../../../components/Touchable/Touchable';
-import { MAX_GRID_FONT_SCALE, type ColorName } from '../../../constants/theme';
+import { MAX_FONT_SCALES, type ColorName } from '../../../constants/theme';
 import type { DiaryDay } from '../../../domain/diary';
 import { listPhotoUris } from '../../../storage/photoFiles';
 import type { LocalDate } from '../../../types/time';
@@ -22,7 +22,7 @@ function DayNumber({ date, color }: { date: LocalDate; color: ColorName }) {
     <ThemedText
       variant={color === 'onPhoto' ? 'caption' : 'strong'}
       color={color}
-      maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
     >
       {formatWallClock(date, 'D')}
     </ThemedText>

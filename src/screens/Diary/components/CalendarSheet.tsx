@@ -11,7 +11,7 @@ import { Sheet } from '../../../components/Dialog/Sheet';
 import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
-import { MAX_GRID_FONT_SCALE } from '../../../constants/theme';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { WEEKDAYS } from '../../../constants/weekdays';
 import { useStoreSelector } from '../../../hooks/store';
 import { selectToday } from '../../../redux/selectors/deviceTime';
@@ -89,7 +89,7 @@ export function CalendarSheet({ catId, initialDate, onSelect, onClose }: Props) 
             variant="caption"
             color="mutedText"
             isCentered
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
             style={styles.weekday}
           >
             {name.slice(0, 3)}

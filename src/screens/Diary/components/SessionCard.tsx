@@ -1,7 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { compact } from 'es-toolkit/array';
 import { memo } from 'react';
-import { useWindowDimensions } from 'react-native';
 import { CatFace } from '../../../components/artwork/CatFace';
 import { Card } from '../../../components/Card/Card';
 import { ToyTile } from '../../../components/IconTile/ToyTile';
@@ -10,8 +9,8 @@ import { Row } from '../../../components/Layout/Row';
 import { Photo } from '../../../components/Photo/Photo';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { MOOD_LABELS, TOY_LABELS } from '../../../constants/labels';
-import { LARGE_FONT_SCALE } from '../../../constants/theme';
 import { useStoreSelector } from '../../../hooks/store';
+import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { selectCat } from '../../../redux/selectors/cats';
 import { selectToday } from '../../../redux/selectors/deviceTime';
@@ -25,7 +24,7 @@ export const SessionCard = memo(({ session }: { session: Session }) => {
   const styles = useStyles();
   const navigation = useNavigation();
   const formatTime = useTimeFormatter();
-  const hasLargeText = useWindowDimensions().fontScale >= LARGE_FONT_SCALE;
+  const hasLargeText = useHasLargeText();
   const today = useStoreSelector(selectToday);
   const cat = useStoreSelector(state => selectCat(state, session.catId));
   if (cat === undefined) {

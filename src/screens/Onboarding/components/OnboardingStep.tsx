@@ -7,6 +7,7 @@ import { IconTile } from '../../../components/IconTile/IconTile';
 import { Row } from '../../../components/Layout/Row';
 import { Page } from '../../../components/Page/Page';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import { useFinishOnboarding } from '../useFinishOnboarding';
 import { IllustrationCanvas } from './IllustrationCanvas';
@@ -63,7 +64,7 @@ export function OnboardingStep({ stepNumber, illustration, title, points, childr
       <ThemedText
         role="heading"
         variant={isSmallScreen ? 'pageTitle' : 'headline'}
-        maxFontSizeMultiplier={1.5}
+        maxFontSizeMultiplier={MAX_FONT_SCALES.title}
         style={styles.title}
       >
         {title}

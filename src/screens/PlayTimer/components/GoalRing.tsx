@@ -4,6 +4,7 @@ import { ElapsedTime } from '../../../components/ElapsedTime/ElapsedTime';
 import { ProgressRing } from '../../../components/Progress/ProgressRing';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { MINUTE_MS } from '../../../constants/durations';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { calculateGoalProgress } from '../../../domain/dailyGoal';
 import { getElapsedMs } from '../../../domain/playTimer';
 import { useStoreSelector } from '../../../hooks/store';
@@ -44,6 +45,7 @@ export function GoalRing({ cat, timer }: { cat: Cat; timer: PlayTimer }) {
         role="timer"
         timer={timer}
         variant="timer"
+        maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
         color={isPaused ? 'mutedText' : 'text'}
         style={styles.digits}
       />

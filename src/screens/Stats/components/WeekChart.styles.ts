@@ -1,12 +1,12 @@
 import { FONTS } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 
-const AXIS_WIDTH = 30;
+const AXIS_WIDTH = 26;
 /** A grid line runs through the middle of its row, so the plot starts half a row down. */
 const GRID_ROW_HEIGHT = 20;
 
 export const useStyles = createStylesHook(({ colors }) => ({
-  chart: { paddingLeft: AXIS_WIDTH },
+  chart: { marginRight: -4, paddingLeft: AXIS_WIDTH },
   gridRow: {
     position: 'absolute',
     left: 0,

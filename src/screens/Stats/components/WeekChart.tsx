@@ -4,7 +4,7 @@ import { useDerivedValue } from 'react-native-reanimated';
 import { Choice } from '../../../components/Choice/Choice';
 import { Fill } from '../../../components/Layout/Fill';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
-import { MAX_GRID_FONT_SCALE } from '../../../constants/theme';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import type { DayStats } from '../../../domain/weekStats';
 import { useAnimatedFraction } from '../../../hooks/useAnimatedFraction';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
@@ -46,7 +46,7 @@ export function WeekChart({ cats, days, today, selectedDate, onSelect }: Props) 
           <ThemedText
             variant="caption"
             color="mutedText"
-            maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+            maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
             style={styles.axisLabel}
           >
             {axisMaxMin * fraction}
@@ -75,7 +75,7 @@ export function WeekChart({ cats, days, today, selectedDate, onSelect }: Props) 
             <ThemedText
               variant="caption"
               color="mutedText"
-              maxFontSizeMultiplier={MAX_GRID_FONT_SCALE}
+              maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
               style={[styles.dayLabel, day.date === today && styles.todayLabel]}
             >
               {formatWallClock(day.date, 'ddd')}

@@ -9,6 +9,7 @@ import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { Touchable } from '../../../components/Touchable/Touchable';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { filterCatsById } from '../../../domain/cats';
 import { useStoreSelector } from '../../../hooks/store';
 import { useCommandRunner } from '../../../hooks/useCommandRunner';
@@ -62,7 +63,11 @@ export function NextPlaytimeHero({ catId, fallbackCat }: Props) {
               <NextReminderSummary reminder={reminder} cats={dueCats} />
             ) : (
               <>
-                <ThemedText variant="pageTitle" color="onTint" maxFontSizeMultiplier={1.5}>
+                <ThemedText
+                  variant="pageTitle"
+                  color="onTint"
+                  maxFontSizeMultiplier={MAX_FONT_SCALES.title}
+                >
                   No reminders set
                 </ThemedText>
                 <Touchable

@@ -5,6 +5,7 @@ import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { SLOT_LABELS } from '../../../constants/labels';
+import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { summarizeCatNames } from '../../../domain/cats';
 import type { NextReminder } from '../../../domain/reminders/nextReminder';
 import { useStoreSelector } from '../../../hooks/store';
@@ -28,7 +29,7 @@ function Countdown({ fireAt }: { fireAt: IsoDateTime }) {
     <ThemedText
       variant="countdown"
       color="onTint"
-      maxFontSizeMultiplier={1.35}
+      maxFontSizeMultiplier={MAX_FONT_SCALES.pinned}
       style={text.length > '1h 24m'.length && styles.longCountdown}
     >
       {text}
