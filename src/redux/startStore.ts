@@ -25,6 +25,7 @@ function requiresSync(action: Action): boolean {
     actions.sessionEdited,
     actions.sessionDeleted,
     actions.sessionRestored,
+    actions.timerChanged,
     actions.reminderSnoozed,
     actions.reminderPressed,
   )(action);

@@ -21,6 +21,7 @@ export function buildReminder(overrides: Partial<ReminderNotification> = {}): Re
     playtimeAt: '2027-03-01T23:00:00.000Z',
     targets: [{ catId: 'miso', slotId: 'afterWork' }],
     quickLogTitle: 'Played 10 min',
+    quickLogMin: 10,
     ...overrides,
   };
 }

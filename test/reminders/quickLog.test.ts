@@ -1,5 +1,6 @@
 import { listAllSessions } from '../../src/domain/sessionQueries';
 import { deleteCat } from '../../src/redux/thunks/cats';
+import { deleteSession } from '../../src/redux/thunks/sessionDeletion';
 import { buildSession, toInstant } from '../support/builders';
 import { launchStore } from '../support/launchStore';
 import { launchAtReminder, logSessionAt, TWO_CATS } from './reminderHelpers';
@@ -37,6 +38,16 @@ describe('one-tap logging', () => {
       note: '',
       fromReminderSlotId: 'miso-afterWork',
     });
+  });
+
+  it('saves the duration that the action names after the usual one has changed', async () => {
+    const session = buildSession('2027-02-28T09:00', { durationMin: 25 });
+    const { notifications, store, reminder } = await launchAtReminder({ sessions: [session] });
+    await store.runThunk(deleteSession(session.id));
+
+    await notifications.pressAction(reminder.id, 'quickLog');
+
+    expect(listSessions(store)).toMatchObject([{ durationMin: 25 }]);
   });
 
   it('uses the current time after 12 hours, also in a process that gets no clock tick', async () => {

@@ -44,11 +44,11 @@ function buildMessage(
   }
 }
 
-function buildQuickLogTitle(data: AppData, catIds: readonly string[]): string {
+function findSharedUsualDuration(data: AppData, catIds: readonly string[]): number | null {
   const durations = uniq(
     catIds.map(catId => getUsualPlay(data.sessionsByMonth, catId).durationMin),
   );
-  return durations.length === 1 ? `Played ${durations[0]} min` : 'Played as usual';
+  return durations.length === 1 ? (durations[0] ?? null) : null;
 }
 
 export function buildNotification(
@@ -59,6 +59,7 @@ export function buildNotification(
   const { type, fireAt, playtimes } = entry;
   const [firstPlaytime] = playtimes;
   const catIds = playtimes.map(playtime => playtime.catId);
+  const quickLogMin = findSharedUsualDuration(data, catIds);
   return {
     id: `${type}/${firstPlaytime.slotId}/${firstPlaytime.playtimeAt}`,
     type,
@@ -66,7 +67,8 @@ export function buildNotification(
     playtimeAt: firstPlaytime.playtimeAt,
     targets: playtimes.map(({ catId, slotId }) => ({ catId, slotId })),
     sound: getCatPrefs(data.prefs, firstPlaytime.catId).sound,
-    quickLogTitle: buildQuickLogTitle(data, catIds),
+    quickLogTitle: quickLogMin === null ? 'Played as usual' : `Played ${quickLogMin} min`,
+    quickLogMin,
     ...buildMessage(entry, formatCatNames(filterCatsById(data.cats, catIds)), deviceTime),
   };
 }

@@ -7,6 +7,7 @@ import {
   TIME_ZONE,
 } from '../../../test/support/builders';
 import { toLocalDateTime } from '../../utils/timeZones';
+import { createTimer } from '../playTimer';
 import { listPlaytimesOn, listUpcomingPlaytimes } from './playtimes';
 
 /** `records.slots` defaults to a daily 18:00 slot. */
@@ -59,6 +60,12 @@ describe('listUpcomingPlaytimes', () => {
   });
 
   describe('after recent play', () => {
+    it('skips a playtime for which the timer was started in the hour before', () => {
+      const timer = createTimer(['miso'], 'wand', buildDeviceTime('2027-03-01T17:40').now);
+
+      expect(listUpcomingTimes({ timer })[0]).toBe('2027-03-02T18:00');
+    });
+
     it.each([
       ['exactly an hour before', buildSession('2027-03-01T17:00')],
       [

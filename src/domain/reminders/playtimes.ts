@@ -20,6 +20,8 @@ import { listActiveSlots } from './slots';
 
 const PLAN_DAY_COUNT = 14;
 
+type PlayStart = Pick<Session, 'catId' | 'startAt' | 'fromReminderSlotId'>;
+
 /** Returns the day on which reminders resume, or null if they are not paused on `today`. */
 export function getResumeDate({ pausedUntil }: Settings, today: LocalDate): LocalDate | null {
   return pausedUntil !== null && pausedUntil > today ? pausedUntil : null;
@@ -29,7 +31,7 @@ export function getResumeDate({ pausedUntil }: Settings, today: LocalDate): Loca
  * A session answers a playtime of its cat if it starts no more than an hour before it, unless it was
  * logged from the reminder of another slot.
  */
-export function isAnsweredBy(playtime: Playtime, sessions: readonly Session[]): boolean {
+export function isAnsweredBy(playtime: Playtime, sessions: readonly PlayStart[]): boolean {
   const earliestStart = Date.parse(playtime.playtimeAt) - HOUR_MS;
   return sessions.some(
     ({ catId, fromReminderSlotId, startAt }) =>
@@ -40,7 +42,7 @@ export function isAnsweredBy(playtime: Playtime, sessions: readonly Session[]): 
 }
 
 /** A session that starts after `playtime` does not skip it: a wrong clock can date one days ahead. */
-function isSkippedBy(playtime: Playtime, sessions: readonly Session[]): boolean {
+function isSkippedBy(playtime: Playtime, sessions: readonly PlayStart[]): boolean {
   const earlierSessions = sessions.filter(({ startAt }) => startAt <= playtime.playtimeAt);
   return isAnsweredBy(playtime, earlierSessions);
 }
@@ -51,6 +53,17 @@ export function listSessionsNear(data: AppData, date: LocalDate): Session[] {
     startDate: addDays(date, -2),
     endDate: addDays(date, 2),
   });
+}
+
+/** Includes the play timer, which is play that has started although no session is saved yet. */
+export function listPlayStartsNear(data: AppData, date: LocalDate): PlayStart[] {
+  const { timer } = data;
+  const timerStarts = timer?.catIds.map(catId => ({
+    catId,
+    startAt: timer.startedAt,
+    fromReminderSlotId: null,
+  }));
+  return [...listSessionsNear(data, date), ...(timerStarts ?? [])];
 }
 
 /** Returns the playtimes on `date` outside quiet hours, earliest first, one per cat and instant. */
@@ -86,14 +99,14 @@ export function listUpcomingPlaytimes(
   const endTime = resumeDate === null ? getTimeOfDay(toLocalDateTime(now, timeZone)) : '00:00';
   const startAt = toIsoDateTime(now);
   const endAt = toIsoDateTime(toTimestamp(joinDateAndTime(endDate, endTime), timeZone));
-  const recentSessions = data.settings.skipAfterRecentPlay ? listSessionsNear(data, today) : [];
+  const playStarts = data.settings.skipAfterRecentPlay ? listPlayStartsNear(data, today) : [];
 
   const playtimes: Playtime[] = [];
   for (const date of listDates({ startDate, endDate })) {
     playtimes.push(
       ...listPlaytimesOn(data, date, timeZone)
         .filter(({ playtimeAt }) => playtimeAt > startAt && playtimeAt <= endAt)
-        .filter(playtime => !isSkippedBy(playtime, recentSessions)),
+        .filter(playtime => !isSkippedBy(playtime, playStarts)),
     );
     if (hasEnough(playtimes)) {
       break;

@@ -2,7 +2,7 @@ import { maxBy } from 'es-toolkit/array';
 import type { AppData } from '../../types/appData';
 import type { Playtime } from '../../types/reminder';
 import type { DeviceTime } from '../../types/time';
-import { getResumeDate, isAnsweredBy, listPlaytimesOn, listSessionsNear } from './playtimes';
+import { getResumeDate, isAnsweredBy, listPlaytimesOn, listPlayStartsNear } from './playtimes';
 import { listPendingSnoozes } from './snoozes';
 
 /**
@@ -18,7 +18,7 @@ export function findUnansweredPlaytime(
   if (getResumeDate(data.settings, today) !== null) {
     return null;
   }
-  const sessions = listSessionsNear(data, today);
+  const playStarts = listPlayStartsNear(data, today);
   const snoozedSlotIds = listPendingSnoozes(data, deviceTime).map(snooze => snooze.slotId);
   const isAfterCatWasAdded = (playtime: Playtime) =>
     data.cats.some(cat => cat.id === playtime.catId && cat.createdAt <= playtime.playtimeAt);
@@ -27,7 +27,7 @@ export function findUnansweredPlaytime(
     .filter(playtime => catId === null || playtime.catId === catId)
     .filter(playtime => Date.parse(playtime.playtimeAt) <= now && isAfterCatWasAdded(playtime))
     .filter(
-      playtime => !snoozedSlotIds.includes(playtime.slotId) && !isAnsweredBy(playtime, sessions),
+      playtime => !snoozedSlotIds.includes(playtime.slotId) && !isAnsweredBy(playtime, playStarts),
     );
   return maxBy(playtimes, ({ playtimeAt }) => Date.parse(playtimeAt)) ?? null;
 }

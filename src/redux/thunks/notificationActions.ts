@@ -77,19 +77,23 @@ const logUsualSessions = createCommand((context, notification: ReminderNotificat
   const state = context.getState();
   const { now, today, timeZone } = readDeviceTime(context.services);
   const sessions = listUnansweredTargets(state, notification, today)
-    .map(({ catId, slotId }): Session => ({
-      // The id is derived from the playtime, so a repeated event finds its session already saved.
-      id: `${slotId}/${notification.playtimeAt}`,
-      catId,
-      ...createSessionStart(getPrefillTime(notification, now), timeZone),
-      ...getUsualPlay(state.data.sessionsByMonth, catId),
-      mood: 'happy',
-      note: '',
-      photoUri: null,
-      fromReminderSlotId: slotId,
-      createdAt: toIsoDateTime(now),
-      updatedAt: toIsoDateTime(now),
-    }))
+    .map(({ catId, slotId }): Session => {
+      const usualPlay = getUsualPlay(state.data.sessionsByMonth, catId);
+      return {
+        // The id is derived from the playtime, so a repeated event finds its session already saved.
+        id: `${slotId}/${notification.playtimeAt}`,
+        catId,
+        ...createSessionStart(getPrefillTime(notification, now), timeZone),
+        durationMin: notification.quickLogMin ?? usualPlay.durationMin,
+        toy: usualPlay.toy,
+        mood: 'happy',
+        note: '',
+        photoUri: null,
+        fromReminderSlotId: slotId,
+        createdAt: toIsoDateTime(now),
+        updatedAt: toIsoDateTime(now),
+      };
+    })
     .filter(session => selectSession(state, session.id) === undefined);
   return context.commit(
     sessionsLogged({ sessions, awards: buildNewAwards(context, sessions), endsTimer: false }),

@@ -19,6 +19,8 @@ export interface ReminderNotification extends NotificationContent {
   targets: ReminderTarget[];
   /** Title of the one-tap logging action, such as "Played 10 min". */
   quickLogTitle: string;
+  /** The duration that `quickLogTitle` names, or null when the cats' usual durations differ. */
+  quickLogMin: number | null;
 }
 
 export interface NotificationAction {
