@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import { strFromU8 } from 'fflate';
 import { buildCat, buildSession, buildSlot, listFireTimes, toInstant } from './support/builders';
 import { advanceClock, launchApp, pressNotificationAction } from './support/launchApp';
 import {
@@ -162,5 +163,28 @@ describe('acceptance checks', () => {
     expect(screen.getByText('10:00 · Feather · Happy')).toBeOnTheScreen();
     expect(screen.getByText('Stole a feather')).toBeOnTheScreen();
     expect(screen.queryByText('Chased the dot')).toBeNull();
+  });
+
+  it('12. exporting the last 7 days shares a PDF that lists those sessions', async () => {
+    const { documents } = await launchApp({
+      time: '2027-03-07T12:00',
+      sessions: [
+        buildSession('2027-02-28T23:59', { note: 'Note from seven days ago' }),
+        buildSession('2027-03-01T00:00', { note: 'Note from six days ago' }),
+        buildSession('2027-03-07T09:00', { note: 'Note from today' }),
+      ],
+    });
+
+    await openTab('Diary');
+    await pressButton('Export journal');
+    await pressControl('radio', 'Last 7 days');
+    await pressButton('Share PDF');
+
+    const [{ mimeType, bytes }] = documents.sharedFiles;
+    expect(mimeType).toBe('application/pdf');
+    expect(strFromU8(bytes).match(/Note from [a-z ]+/g)).toEqual([
+      'Note from six days ago',
+      'Note from today',
+    ]);
   });
 });

@@ -7,6 +7,7 @@ import { AppSettingsScreen } from '../screens/AppSettings/AppSettingsScreen';
 import { CatFormScreen } from '../screens/CatForm/CatFormScreen';
 import { CatProfileScreen } from '../screens/CatProfile/CatProfileScreen';
 import { CatScheduleScreen } from '../screens/CatSchedule/CatScheduleScreen';
+import { JournalExportScreen } from '../screens/JournalExport/JournalExportScreen';
 import { ExactAlarmOptInScreen } from '../screens/Onboarding/ExactAlarmOptInScreen';
 import { ReminderOptInScreen } from '../screens/Onboarding/ReminderOptInScreen';
 import { WelcomeScreen } from '../screens/Onboarding/WelcomeScreen';
@@ -44,6 +45,7 @@ export function StackNavigator() {
         <Stack.Screen name="SessionDetail" component={SessionDetailScreen} />
         <Stack.Screen name="AppSettings" component={AppSettingsScreen} />
         <Stack.Screen name="ReminderCheck" component={ReminderCheckScreen} />
+        <Stack.Screen name="JournalExport" component={JournalExportScreen} />
         {/* These are not native modals, because on iOS a native modal covers the toasts. */}
         <Stack.Group screenOptions={{ animation: 'slide_from_bottom', animationDuration: 280 }}>
           <Stack.Screen name="LogSession" component={LogSessionScreen} />
