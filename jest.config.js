@@ -51,4 +51,6 @@ function createPlatformProject(platform) {
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
   testTimeout: 120_000,
+  // A worker otherwise grows past 1.5 GB, and cannot free that in the 500 ms that it has to exit.
+  workerIdleMemoryLimit: '200MB',
 };

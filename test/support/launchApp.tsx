@@ -1,8 +1,11 @@
 import { act, render, screen } from '@testing-library/react-native';
+import { setUpTests as setUpAnimations } from 'react-native-reanimated';
 import { FakeDateTimeInput } from '../../dev/fakes/FakeDateTimeInput';
 import { createApp } from '../../src/createApp';
 import { toInstant } from './builders';
 import { createTestServices } from './createTestServices';
+
+setUpAnimations();
 
 // Animations and toasts use timers. The app's own time comes from the fake clock service.
 beforeEach(() => jest.useFakeTimers());
