@@ -1,7 +1,7 @@
 import { Picker } from '@react-native-picker/picker';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
-import { runAndSettle } from './launchApp';
+import { launchApp, runAndSettle } from './launchApp';
 
 /** `name` is the control's accessible name, as a string or a regular expression. */
 export function pressControl(role, name) {
@@ -41,4 +41,11 @@ export async function chooseDateOrTime(fieldLabel, value) {
   if (Platform.OS === 'ios') {
     await pressButton('Done');
   }
+}
+
+/** Starts the whole app with the options of `launchApp`, and opens `tabName`. */
+export async function launchTab(tabName, options) {
+  const services = await launchApp(options);
+  await openTab(tabName);
+  return services;
 }
