@@ -4,7 +4,6 @@ import { Mascot } from '../../../components/Cat/Mascot';
 import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
-import { useHasLargeText } from '../../../hooks/useHasLargeText';
 import { summarizeCatNames } from '../../../domain/cats';
 import { listCoverTotals, type Journal } from '../../../domain/journal/journal';
 import { formatJournalRange } from '../../../domain/journal/journalRange';
