@@ -1,26 +1,8 @@
-import { readFile } from 'node:fs/promises';
 import { expect } from '@playwright/test';
 import { unzipSync } from 'fflate';
+import { downloadBackup, pickBackup } from './support/backupActions';
 import { test } from './support/test';
-import { getControl, pressButton, pressControl } from './support/userActions';
-
-/** Starts on Today and ends in Settings. Returns the bytes of the zip file. */
-async function downloadBackup(page) {
-  await pressButton(page, 'Settings');
-  await pressButton(page, /^Back up,/);
-  await pressButton(page, 'Save or share');
-  const download = page.waitForEvent('download');
-  await pressControl(page, 'link', 'Download');
-  return readFile(await (await download).path());
-}
-
-async function pickBackup(page, buffer) {
-  const fileChooser = page.waitForEvent('filechooser');
-  await pressButton(page, 'Restore from a backup');
-  await (
-    await fileChooser
-  ).setFiles({ name: 'My cats (1).zip', mimeType: 'application/zip', buffer });
-}
+import { getControl, pressButton } from './support/userActions';
 
 function listPhotoContents(archive) {
   const photos = unzipSync(archive, { filter: ({ name }) => name.startsWith('photos/') });

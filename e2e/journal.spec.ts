@@ -2,56 +2,19 @@ import { readFile } from 'node:fs/promises';
 import { expect, type Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { extractText } from 'unpdf';
-import type { AppRecords } from '../dev/fixtures/buildAppData';
-import type { Session } from '../src/types/session';
 import { addDays } from '../src/utils/localDates';
+import { buildCat, buildSession } from '../test/support/builders';
 import { test } from './support/test';
+import { chooseDateOrTime, openExportScreen, pressButton } from './support/userActions';
 
 // Monday 8 March 2027 in New York, at 12:00.
 const START_TIME = '2027-03-08T17:00:00.000Z';
 
-const CATS: AppRecords['cats'] = ['Miso', 'Otto'].map(name => ({
-  id: name.toLowerCase(),
-  name,
-  coat: 'tabby',
-  energy: 'Curious',
-  photoUri: null,
-  createdAt: START_TIME,
-  archived: false,
-}));
-
-function buildSession(localStartAt: string, note: string, catId = 'miso'): Session {
-  const startAt = new Date(`${localStartAt}-05:00`).toISOString();
-  return {
-    id: `${catId}-${localStartAt}`,
-    catId,
-    startAt,
-    localStartAt,
-    durationMin: 10,
-    toy: 'wand',
-    mood: 'happy',
-    photoUri: null,
-    note,
-    fromReminderSlotId: null,
-    createdAt: startAt,
-    updatedAt: startAt,
-  };
-}
-
-async function openExportScreen(page: Page) {
-  await page.getByRole('tab', { name: 'Diary' }).click();
-  await page.getByRole('button', { name: 'Export journal' }).click();
-}
-
-async function chooseDate(page: Page, label: string, date: string) {
-  await page.getByRole('button', { name: new RegExp(`^${label},`) }).click();
-  await page.getByRole('textbox', { name: label, exact: true }).fill(date);
-  await page.getByRole('button', { name: 'Done' }).click();
-}
+const CATS = [buildCat('Miso'), buildCat('Otto')];
 
 /** Shares the PDF and returns a new page that shows its HTML. */
 async function openSharedJournal(page: Page): Promise<Page> {
-  await page.getByRole('button', { name: 'Share PDF' }).click();
+  await pressButton(page, 'Share PDF');
   const html = await page.getByTitle('Shared document').getAttribute('srcdoc');
   const journalPage = await page.context().newPage();
   await journalPage.setContent(html ?? '');
@@ -72,17 +35,17 @@ test('the PDF of one cat prints exactly its sessions in the range', async ({ pag
   await preview.loadData({
     cats: CATS,
     sessions: [
-      buildSession('2027-02-28T23:59', 'Too early'),
-      buildSession('2027-03-01T00:00', '<b>&'),
-      buildSession('2027-03-03T12:00', 'Other cat', 'otto'),
-      buildSession('2027-03-07T23:59', 'Café crème'),
-      buildSession('2027-03-08T00:00', 'Too late'),
+      buildSession('2027-02-28T23:59', { note: 'Too early' }),
+      buildSession('2027-03-01T00:00', { note: '<b>&' }),
+      buildSession('2027-03-03T12:00', { note: 'Other cat', catId: 'otto' }),
+      buildSession('2027-03-07T23:59', { note: 'Café crème' }),
+      buildSession('2027-03-08T00:00', { note: 'Too late' }),
     ],
   });
   await openExportScreen(page);
   await page.getByRole('radio', { name: 'Miso' }).click();
-  await chooseDate(page, 'From', '2027-03-01');
-  await chooseDate(page, 'To', '2027-03-07');
+  await chooseDateOrTime(page, 'From', '2027-03-01');
+  await chooseDateOrTime(page, 'To', '2027-03-07');
 
   const pageTexts = await printPageTexts(await openSharedJournal(page));
 
@@ -96,7 +59,8 @@ test('the PDF of one cat prints exactly its sessions in the range', async ({ pag
 test('every page of a long PDF ends with a whole entry', async ({ page, preview }) => {
   const sessions = range(120).map(index => {
     const date = addDays('2027-01-01', Math.floor(index / 2));
-    return buildSession(`${date}T1${index % 2}:00`, `${'Pounced.\n'.repeat(index % 9)}The end.`);
+    const note = `${'Pounced.\n'.repeat(index % 9)}The end.`;
+    return buildSession(`${date}T1${index % 2}:00`, { note });
   });
   await preview.loadData({ cats: CATS, sessions });
   await openExportScreen(page);
@@ -110,7 +74,7 @@ test('every page of a long PDF ends with a whole entry', async ({ page, preview 
 
 test('a note of one long word prints whole', async ({ page, preview }) => {
   const note = 'z'.repeat(500);
-  await preview.loadData({ cats: CATS, sessions: [buildSession('2027-03-08T09:00', note)] });
+  await preview.loadData({ cats: CATS, sessions: [buildSession('2027-03-08T09:00', { note })] });
   await openExportScreen(page);
 
   const pageTexts = await printPageTexts(await openSharedJournal(page));
@@ -120,7 +84,7 @@ test('a note of one long word prints whole', async ({ page, preview }) => {
 
 test('a note keeps its line breaks', async ({ page, preview }) => {
   const note = 'Pounced.\nSlept.';
-  await preview.loadData({ cats: CATS, sessions: [buildSession('2027-03-08T09:00', note)] });
+  await preview.loadData({ cats: CATS, sessions: [buildSession('2027-03-08T09:00', { note })] });
   await openExportScreen(page);
 
   const journalPage = await openSharedJournal(page);
@@ -145,12 +109,12 @@ test('photos are embedded as thumbnails of 256 pixels', async ({ page, preview }
 test('the CSV downloads as UTF-8 with a byte order mark', async ({ page, preview }) => {
   await preview.loadData({
     cats: CATS,
-    sessions: [buildSession('2027-03-08T09:00', 'Café, crème')],
+    sessions: [buildSession('2027-03-08T09:00', { note: 'Café, crème' })],
   });
   await openExportScreen(page);
   const downloadPromise = page.waitForEvent('download');
 
-  await page.getByRole('button', { name: 'Share CSV' }).click();
+  await pressButton(page, 'Share CSV');
   await page.getByRole('link', { name: 'Download' }).click();
 
   const download = await downloadPromise;

@@ -34,3 +34,8 @@ export function scrollToEnd(page) {
     }
   });
 }
+
+export async function openExportScreen(page) {
+  await openTab(page, 'Diary');
+  await pressButton(page, 'Export journal');
+}

@@ -1,10 +1,10 @@
 import { useStoreSelector } from '../../hooks/store';
 import type { RestoreFlow } from '../../hooks/useRestoreFlow';
 import { Button } from '../Button/Button';
+import { StepDialog } from '../Dialog/StepDialog';
 import { BackupSummary } from './BackupSummary';
 import { describeBackupProblem } from './describeBackupProblem';
 import { describeReplacedData } from './describeReplacedData';
-import { StepDialog } from './StepDialog';
 
 export function RestoreDialog({ flow }: { flow: RestoreFlow }) {
   const { step, pickFile, confirmRestore, closeDialog } = flow;

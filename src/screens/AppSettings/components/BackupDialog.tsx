@@ -1,8 +1,8 @@
 import ShareIcon from 'lucide-react-native/icons/share';
 import { Button } from '../../../components/Button/Button';
+import { StepDialog } from '../../../components/Dialog/StepDialog';
 import { BackupSummary } from '../../../components/Restore/BackupSummary';
 import { describeBackupProblem } from '../../../components/Restore/describeBackupProblem';
-import { StepDialog } from '../../../components/Restore/StepDialog';
 import type { BackupFlow } from '../../../hooks/useBackupFlow';
 
 export function BackupDialog({ flow }: { flow: BackupFlow }) {

@@ -1,7 +1,7 @@
 import ShareIcon from 'lucide-react-native/icons/share';
 import TableIcon from 'lucide-react-native/icons/table';
 import { Button } from '../../../components/Button/Button';
-import { ProgressDialog } from '../../../components/Dialog/ProgressDialog';
+import { StepDialog } from '../../../components/Dialog/StepDialog';
 import { ErrorMessage } from '../../../components/ErrorMessage/ErrorMessage';
 import { Columns } from '../../../components/Layout/Columns';
 import { Fill } from '../../../components/Layout/Fill';
@@ -76,9 +76,7 @@ export function ExportActions({ journal }: { journal: Journal }) {
         />
       </Columns>
       {/* Stays mounted under the share sheet, because iOS dismisses a sheet with its presenter. */}
-      {runningFormat === 'PDF' && (
-        <ProgressDialog title="Making your journal" fraction={pdfFraction} />
-      )}
+      {runningFormat === 'PDF' && <StepDialog title="Making your journal" fraction={pdfFraction} />}
     </>
   );
 }

@@ -8,6 +8,7 @@ import { Fill } from '../../../components/Layout/Fill';
 import { ProgressRing } from '../../../components/Progress/ProgressRing';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { Touchable } from '../../../components/Touchable/Touchable';
+import { calculateGoalProgress } from '../../../domain/dailyGoal';
 import { useStoreSelector } from '../../../hooks/store';
 import { selectTodaySummary } from '../../../redux/selectors/stats';
 import type { Cat } from '../../../types/cat';
@@ -21,7 +22,7 @@ export function TodayCatCard({ cat }: { cat: Cat }) {
     selectTodaySummary(state, cat.id),
   );
   const sessionsText = formatCount(sessionCount, 'session');
-  const goalFraction = totalMin / cat.dailyGoalMin;
+  const goalFraction = calculateGoalProgress(totalMin, cat.dailyGoalMin).fraction;
 
   return (
     <Card style={styles.card}>

@@ -1,6 +1,6 @@
 import { noop } from 'es-toolkit/function';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
-import { Dialog, type DialogProps } from '../Dialog/Dialog';
+import { Dialog, type DialogProps } from './Dialog';
 import { ProgressRow } from './ProgressRow';
 
 interface Props extends Omit<DialogProps, 'onClose'> {
