@@ -10,7 +10,7 @@ export const openTab = (page, name) => pressControl(page, 'tab', name);
 export const enterText = (page, label, text) => getControl(page, 'textbox', label).fill(text);
 
 export const chooseOption = (page, label, optionLabel) =>
-  getControl(page, 'combobox', label).selectOption({ label: optionLabel });
+  getControl(page, 'combobox', new RegExp(`^${label},`)).selectOption({ label: optionLabel });
 
 /** Sets a date field to a `YYYY-MM-DD` value or a time field to an `HH:mm` value. */
 export async function chooseDateOrTime(page, label, value) {

@@ -5,7 +5,7 @@ import BookOpenIcon from 'lucide-react-native/icons/book-open';
 import CatIcon from 'lucide-react-native/icons/cat';
 import ChartColumnIcon from 'lucide-react-native/icons/chart-column';
 import HouseIcon from 'lucide-react-native/icons/house';
-import { View } from 'react-native';
+import { Platform, View } from 'react-native';
 import { ThemedText } from '../components/ThemedText/ThemedText';
 import { Touchable } from '../components/Touchable/Touchable';
 import { MAX_FONT_SCALES } from '../constants/theme';
@@ -21,6 +21,9 @@ const TAB_ICONS: Record<keyof TabRoutes, LucideIcon> = {
   Stickers: AwardIcon,
   Cats: CatIcon,
 };
+
+// iOS has no trait for the tab role, so VoiceOver would read a tab as plain text.
+const TAB_ROLE = Platform.OS === 'ios' ? 'button' : 'tab';
 
 export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
   const styles = useStyles();
@@ -42,7 +45,7 @@ export function FloatingTabBar({ state, navigation }: BottomTabBarProps) {
           return (
             <Touchable
               key={route.key}
-              role="tab"
+              role={TAB_ROLE}
               aria-selected={isSelected}
               onPress={() => openTab(route)}
               style={[styles.tab, isSelected && styles.selectedTab]}

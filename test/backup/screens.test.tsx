@@ -4,7 +4,7 @@ import { toInstant } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { launchApp, renderApp } from '../support/launchApp';
 import { exportArchive, launchPhone, OTHER_DIARY, SAMPLE_DIARY } from '../support/sampleDiary';
-import { pressButton } from '../support/userActions';
+import { pressButton, TAB_ROLE } from '../support/userActions';
 import { rezipArchive } from './archiveEdits';
 
 async function pickArchive({ documents }, archive = null) {
@@ -20,7 +20,7 @@ async function launchWithUnreadableKey(key) {
 }
 
 function expectRestoredToday() {
-  expect(screen.getByRole('tab', { name: 'Today', selected: true })).toBeOnTheScreen();
+  expect(screen.getByRole(TAB_ROLE, { name: 'Today', selected: true })).toBeOnTheScreen();
   expect(screen.getAllByText('Otto')).not.toHaveLength(0);
 }
 

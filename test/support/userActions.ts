@@ -11,7 +11,9 @@ export function pressControl(role, name) {
 
 export const pressButton = name => pressControl('button', name);
 
-export const openTab = name => pressControl('tab', name);
+export const TAB_ROLE = Platform.select({ ios: 'button', android: 'tab' });
+
+export const openTab = name => pressControl(TAB_ROLE, name);
 
 export function enterText(label, text) {
   const input = screen.getAllByLabelText(label).find(element => element.type === 'TextInput');
@@ -25,7 +27,7 @@ export async function chooseOption(fieldLabel, optionLabel) {
   }
   const picker = screen
     .UNSAFE_getAllByType(Picker)
-    .find(({ props }) => props.accessibilityLabel === fieldLabel);
+    .find(({ props }) => props.prompt === fieldLabel);
   const options = picker.props.children;
   const index = options.findIndex(option => option.props.label === optionLabel);
   await runAndSettle(() => fireEvent(picker, 'valueChange', options[index].props.value, index));

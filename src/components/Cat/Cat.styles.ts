@@ -12,7 +12,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
 
   switcher: { marginHorizontal: -PAGE_MARGIN },
   switcherContent: { alignItems: 'center', gap: 8, paddingHorizontal: PAGE_MARGIN },
-  switcherChip: { maxWidth: 300 },
+  switcherChip: { maxWidth: 240 },
   allChip: { paddingHorizontal: 17 },
 
   streakBadge: {

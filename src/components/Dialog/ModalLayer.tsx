@@ -1,6 +1,8 @@
-import type { ReactNode } from 'react';
+import { useEffect, useEffectEvent, type ReactNode } from 'react';
 import { Modal, Pressable, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useStoreSelector } from '../../hooks/store';
 import { usePageInsets } from '../../hooks/usePageInsets';
+import { selectReminderPress } from '../../redux/selectors/runtime';
 import { useStyles } from './Dialog.styles';
 
 interface Props {
@@ -16,6 +18,16 @@ interface Props {
 export function ModalLayer({ title, onClose, style, children }: Props) {
   const styles = useStyles();
   const insets = usePageInsets();
+
+  // On iOS, a modal would stay above the screen that a pressed reminder opens.
+  const reminderPress = useStoreSelector(selectReminderPress);
+  const closeLayer = useEffectEvent(onClose);
+  useEffect(() => {
+    if (reminderPress !== null) {
+      closeLayer();
+    }
+  }, [reminderPress]);
+
   return (
     <Modal
       aria-label={title}
@@ -26,6 +38,7 @@ export function ModalLayer({ title, onClose, style, children }: Props) {
       onRequestClose={onClose}
     >
       <View
+        collapsable={false}
         onAccessibilityEscape={onClose}
         style={[styles.layer, { paddingTop: insets.top }, style]}
       >

@@ -8,5 +8,5 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderRadius: RADII.card,
     backgroundColor: colors.notice,
   },
-  body: { flexGrow: 1, flexShrink: 1 },
+  body: { flexGrow: 1, maxWidth: '100%' },
 }));

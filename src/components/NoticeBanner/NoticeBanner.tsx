@@ -2,6 +2,7 @@ import type { LucideIcon } from 'lucide-react-native';
 import type { ComponentProps, ReactNode } from 'react';
 import { useWindowDimensions } from 'react-native';
 import { useAppTheme } from '../../hooks/useAppTheme';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { Button } from '../Button/Button';
 import { Fill } from '../Layout/Fill';
 import { Row } from '../Layout/Row';
@@ -25,12 +26,14 @@ interface Props {
 export function NoticeBanner({ icon: Icon, artwork, title, message, action }: Props) {
   const styles = useStyles();
   const { colors } = useAppTheme();
+  const isSmallScreen = useIsSmallScreen();
   const flexBasis =
     MIN_TEXT_WIDTH * useWindowDimensions().fontScale + (Icon ? 0 : BANNER_ARTWORK_SIZE);
   return (
     <Row wraps gap={10} style={styles.banner}>
       <Row style={[styles.body, { flexBasis }]}>
-        {Icon ? <Icon color={colors.onNotice} size={24} /> : artwork}
+        {artwork}
+        {Icon && !isSmallScreen && <Icon color={colors.onNotice} size={24} />}
         <Fill accessible>
           <ThemedText variant="cardTitle" color="onNotice">
             {title}

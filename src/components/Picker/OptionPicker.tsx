@@ -21,7 +21,7 @@ export function OptionPicker<Value extends string | number>({
   const styles = useStyles();
   return (
     <Picker
-      accessibilityLabel={label}
+      accessibilityLabel={`${label}, ${formatOption(value)}`}
       itemStyle={styles.wheelItem}
       prompt={label}
       selectedValue={value}

@@ -12,6 +12,7 @@ import { StackHeader } from '../../components/Page/StackHeader';
 import { showSuccessToast } from '../../components/Toast/showToast';
 import { useStoreSelector } from '../../hooks/store';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { selectCat } from '../../redux/selectors/cats';
 import { selectScheduleSummary } from '../../redux/selectors/reminders';
 import { selectLifetimeSummary } from '../../redux/selectors/stats';
@@ -25,7 +26,7 @@ import { ZoomiesCard } from './components/ZoomiesCard';
 export function CatProfileScreen({ route, navigation }: StackScreenProps<'CatProfile'>) {
   const { catId } = route.params;
   const runCommand = useCommandRunner();
-  const cat = useStoreSelector(state => selectCat(state, catId));
+  const cat = useRetainedValue(useStoreSelector(state => selectCat(state, catId)));
   const scheduleSummary = useStoreSelector(state => selectScheduleSummary(state, catId));
   const { zoomiesToy, sessionsWithPhoto } = useStoreSelector(state =>
     selectLifetimeSummary(state, catId),

@@ -18,6 +18,7 @@ import { filterCatsById, summarizeCatNames } from '../../domain/cats';
 import { buildTimerPrefill, pauseTimer, resumeTimer } from '../../domain/playTimer';
 import { useStoreSelector } from '../../hooks/store';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useServices } from '../../hooks/useServices';
 import { selectActiveCats } from '../../redux/selectors/cats';
 import { selectTimer } from '../../redux/selectors/sessions';
@@ -31,7 +32,7 @@ export function PlayTimerScreen({ navigation }: StackScreenProps<'PlayTimer'>) {
   const { clock } = useServices();
   const runCommand = useCommandRunner();
   const cats = useStoreSelector(selectActiveCats);
-  const timer = useStoreSelector(selectTimer);
+  const timer = useRetainedValue(useStoreSelector(selectTimer));
   const [isConfirmingDiscard, setIsConfirmingDiscard] = useState(false);
   const playingCats = filterCatsById(cats, timer?.catIds ?? []);
   const [firstCat] = playingCats;

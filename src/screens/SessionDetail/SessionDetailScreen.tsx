@@ -20,6 +20,7 @@ import { showSuccessToast } from '../../components/Toast/showToast';
 import { MOOD_LABELS, TOY_LABELS } from '../../constants/labels';
 import { useStoreSelector } from '../../hooks/store';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
+import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { useTimeFormatter } from '../../hooks/useTimeFormatter';
 import { selectCat } from '../../redux/selectors/cats';
 import { selectToday } from '../../redux/selectors/deviceTime';
@@ -36,7 +37,7 @@ export function SessionDetailScreen({ route, navigation }: StackScreenProps<'Ses
   const runCommand = useCommandRunner();
   const formatTime = useTimeFormatter();
   const today = useStoreSelector(selectToday);
-  const session = useStoreSelector(state => selectSession(state, sessionId));
+  const session = useRetainedValue(useStoreSelector(state => selectSession(state, sessionId)));
   const cat = useStoreSelector(state => selectCat(state, session?.catId));
   const [isConfirmingDelete, setIsConfirmingDelete] = useState(false);
   if (session === undefined || cat === undefined) {

@@ -5,6 +5,7 @@ import { TabHeader } from '../../components/Page/TabHeader';
 import { TabPage } from '../../components/Page/TabPage';
 import { useStoreSelector } from '../../hooks/store';
 import { useCatFilter } from '../../hooks/useCatFilter';
+import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import { useNextStepAction } from '../../hooks/useNextStepAction';
 import { selectAwards } from '../../redux/selectors/awards';
 import { selectCats } from '../../redux/selectors/cats';
@@ -16,6 +17,7 @@ export function StickersScreen() {
   const [selectedCatId, setSelectedCatId] = useCatFilter(cats);
   const catId = selectedCatId ?? (cats.find(cat => !cat.archived) ?? cats[0])?.id;
   const awards = useStoreSelector(selectAwards).filter(award => award.catId === catId);
+  const minCardWidth = useIsSmallScreen() ? 134 : 148;
   const nextStepAction = useNextStepAction(null);
 
   return (
@@ -36,7 +38,7 @@ export function StickersScreen() {
             offersAll={false}
             onSelect={setSelectedCatId}
           />
-          <Columns minColumnWidth={134} gap={12}>
+          <Columns minColumnWidth={minCardWidth} gap={12}>
             {STICKER_KEYS.map(stickerKey => (
               <StickerCard
                 key={stickerKey}

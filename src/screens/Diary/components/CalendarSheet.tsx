@@ -14,6 +14,7 @@ import { ThemedText } from '../../../components/ThemedText/ThemedText';
 import { MAX_FONT_SCALES } from '../../../constants/theme';
 import { WEEKDAYS } from '../../../constants/weekdays';
 import { useStoreSelector } from '../../../hooks/store';
+import { useAnnouncement } from '../../../hooks/useAnnouncement';
 import { selectToday } from '../../../redux/selectors/deviceTime';
 import { selectCalendarDays, selectFirstSession } from '../../../redux/selectors/diary';
 import type { LocalDate } from '../../../types/time';
@@ -53,6 +54,7 @@ export function CalendarSheet({ catId, initialDate, onSelect, onClose }: Props) 
   const gridStart = getWeekStart(getMonthRange(month).startDate);
   const isFirstMonth = month <= firstMonth;
   const isCurrentMonth = month >= currentMonth;
+  useAnnouncement(formatMonth(month));
 
   const moveByMonths = (monthCount: number) =>
     setMonth(clampMonth(addMonths(month, monthCount), firstMonth, currentMonth));
@@ -66,7 +68,7 @@ export function CalendarSheet({ catId, initialDate, onSelect, onClose }: Props) 
           disabled={isFirstMonth}
           onPress={() => moveByMonths(-1)}
         />
-        <Fill accessible aria-live="polite">
+        <Fill accessible>
           <ThemedText variant="cardTitle" isCentered>
             {formatMonth(month)}
           </ThemedText>

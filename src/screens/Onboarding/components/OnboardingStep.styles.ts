@@ -8,7 +8,7 @@ export const useStyles = createStylesHook(({ colors }) => ({
     maxHeight: 640,
     overflow: 'hidden',
     borderRadius: RADII.hero,
-    backgroundColor: colors.artworkBackground,
+    backgroundColor: colors.tint,
   },
   skipButton: { position: 'absolute', top: 10, right: 10 },
   title: { marginTop: 6 },

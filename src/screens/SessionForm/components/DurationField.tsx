@@ -9,6 +9,7 @@ import { useStyles } from './DurationField.styles';
 
 const PRESET_MINUTES = [5, 10, 15, 20];
 const MIN_FIELD_WIDTH = 108;
+const MIN_PRESETS_WIDTH = 210;
 
 interface Props {
   text: string;
@@ -18,7 +19,7 @@ interface Props {
 
 export function DurationField({ text, error, onChange }: Props) {
   const styles = useStyles();
-  const flexBasis = MIN_FIELD_WIDTH * useWindowDimensions().fontScale;
+  const { fontScale } = useWindowDimensions();
   const durationMin = durationInputSchema.safeParse(text).data;
   return (
     <Section label="Minutes" error={error}>
@@ -36,10 +37,10 @@ export function DurationField({ text, error, onChange }: Props) {
           }
           value={text}
           onChangeText={onChange}
-          containerStyle={[styles.stretched, { flexBasis }]}
+          containerStyle={[styles.stretched, { flexBasis: MIN_FIELD_WIDTH * fontScale }]}
           style={styles.input}
         />
-        <Row gap={6} style={styles.stretched}>
+        <Row gap={6} style={[styles.stretched, { flexBasis: MIN_PRESETS_WIDTH * fontScale }]}>
           {PRESET_MINUTES.map(minutes => (
             <Chip
               key={minutes}

@@ -13,5 +13,6 @@ export const useStyles = createStylesHook(({ colors }) => ({
     borderColor: colors.line,
     backgroundColor: colors.card,
   },
+  tiles: { flexGrow: 1, flexBasis: 210 },
   tile: { minWidth: TOUCH_TARGET },
 }));

@@ -29,7 +29,7 @@ export function ToyField({ toy, onChange }: { toy: Toy; onChange(toy: Toy): void
             </Row>
           </PickerField>
         </View>
-        <Row gap={6} style={styles.stretched}>
+        <Row gap={6} style={styles.tiles}>
           {TOYS.map(option => (
             <OptionTile
               key={option}

@@ -12,6 +12,6 @@ export const useStyles = createStylesHook(() => ({
     gap: 4,
     padding: 12,
   },
-  caption: { flexGrow: 1, flexShrink: 1, flexBasis: 170 },
+  caption: { flexGrow: 1, flexBasis: 170, maxWidth: '100%' },
   progress: { marginTop: 2, paddingHorizontal: 8 },
 }));
