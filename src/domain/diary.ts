@@ -4,6 +4,8 @@ import { addMonths, getLocalDate, getLocalMonth } from '../utils/localDates';
 import { parseSearchWords, searchSessions } from './search';
 import { filterByCat, listMonths, listSessionsInRange } from './sessionQueries';
 
+export const PAGE_SESSION_COUNT = 60;
+
 export interface DiaryDay {
   date: LocalDate;
   totalMin: number;

@@ -3,7 +3,12 @@ import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/
 import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListHeading } from '../../../components/Section/ListHeading';
-import { buildDiaryPage, type DiaryDay, type DiaryFilter } from '../../../domain/diary';
+import {
+  buildDiaryPage,
+  PAGE_SESSION_COUNT,
+  type DiaryDay,
+  type DiaryFilter,
+} from '../../../domain/diary';
 import { useStoreSelector } from '../../../hooks/store';
 import { usePageInsets } from '../../../hooks/usePageInsets';
 import { selectToday } from '../../../redux/selectors/deviceTime';
@@ -13,8 +18,6 @@ import { formatLongDate, formatRelativeDate } from '../../../utils/dateFormats';
 import { formatMinutes } from '../../../utils/textFormats';
 import { useStyles } from './DiaryList.styles';
 import { SessionCard } from './SessionCard';
-
-const PAGE_SESSION_COUNT = 60;
 
 type DiaryRow = DiaryDay | Session;
 
