@@ -96,7 +96,7 @@ module.exports = [
   },
   {
     files: ['src/**'],
-    ignores: [...TEST_FILES, 'src/constants/palette.ts', 'src/components/artwork/**'],
+    ignores: [...TEST_FILES, 'src/constants/palette.ts', 'src/**/artwork/**'],
     rules: {
       'no-restricted-syntax': [
         'error',

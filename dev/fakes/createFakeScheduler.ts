@@ -141,9 +141,9 @@ export function createFakeScheduler(clock: Pick<Clock, 'getTime'>): FakeSchedule
     },
     listDelivered: () => [...state.delivered],
     async pressAction(id, actionId) {
-      const notification = state.displayed.find(displayed => displayed.id === id);
+      const notification = state.delivered.findLast(delivered => delivered.id === id);
       if (notification === undefined) {
-        throw new Error(`Notification ${id} is not displayed`);
+        throw new Error(`Notification ${id} has not been delivered`);
       }
       if (!isReminder(notification) || !listActionIds(notification).includes(actionId)) {
         throw new Error(`Notification ${id} does not offer actionId ${actionId}`);

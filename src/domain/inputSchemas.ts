@@ -1,6 +1,7 @@
 import { countGraphemes } from 'unicode-segmenter/grapheme';
 import { z } from 'zod';
 import { MAX_DURATION_MIN, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../constants/limits';
+import { collapseWhitespace } from '../utils/textFormats';
 
 const DURATION_RANGE_MESSAGE = `Enter 1 to ${MAX_DURATION_MIN} minutes.`;
 
@@ -11,12 +12,20 @@ export function countCharacters(text: string): number {
 
 export const nameInputSchema = z
   .string()
-  .overwrite(name => name.replace(/\s+/g, ' ').trim())
+  .overwrite(collapseWhitespace)
   .min(1, 'Enter your cat’s name.')
   .refine(
     name => countCharacters(name) <= MAX_NAME_LENGTH,
     `Keep the name to ${MAX_NAME_LENGTH} characters or fewer.`,
   );
+
+/** Two cats with one name could not be told apart in a notification or an export. */
+export function createUniqueNameSchema(otherNames: readonly string[]) {
+  return nameInputSchema.refine(
+    name => !otherNames.some(otherName => otherName.toLowerCase() === name.toLowerCase()),
+    'You already have a cat with that name.',
+  );
+}
 
 export const noteInputSchema = z
   .string()

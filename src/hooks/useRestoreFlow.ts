@@ -1,9 +1,12 @@
+import { noop } from 'es-toolkit/function';
 import { useState } from 'react';
 import { showSuccessToast } from '../components/Toast/showToast';
 import { BackupError, type BackupProblem } from '../domain/backup/BackupError';
+import { selectSettings } from '../redux/selectors/settings';
+import { promptForNotifications } from '../redux/thunks/notificationPermission';
 import { cancelRestore, pickBackupFile, restoreBackup, stageBackup } from '../redux/thunks/restore';
 import type { ExtractedBackup } from '../storage/backupArchive';
-import { useStoreDispatch } from './store';
+import { useAppStore } from './store';
 
 type RestoreStep =
   | { name: 'idle' }
@@ -16,7 +19,7 @@ export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
 
 /** Drives a `RestoreDialog`. Needs no navigator, because none exists while storage is unreadable. */
 export function useRestoreFlow(onRestored?: () => void) {
-  const dispatch = useStoreDispatch();
+  const { dispatch, getState } = useAppStore();
   const [step, setStep] = useState<RestoreStep>({ name: 'idle' });
   const [isPicking, setIsPicking] = useState(false);
 
@@ -56,6 +59,10 @@ export function useRestoreFlow(onRestored?: () => void) {
     setStep({ name: 'idle' });
     showSuccessToast('Your diary is restored');
     onRestored?.();
+    // A restore on a new phone skips the onboarding step that asks. On failure, Today offers it.
+    if (!selectSettings(getState()).notificationsRequested) {
+      await dispatch(promptForNotifications()).catch(noop);
+    }
   }
 
   function closeDialog() {

@@ -48,6 +48,6 @@ export const loadFailed = createAction<'unreadable' | 'unsupportedVersion'>('loa
 export const deviceTimeChanged = createAction<DeviceTime>('deviceTimeChanged');
 export const schedulingFinished = createAction<{ hasFailed: boolean }>('schedulingFinished');
 export const undoExpired = createAction('undoExpired');
-/** `prefill` is null when none of the reminder's cats is active any more. */
+/** `prefill` is null when each of the reminder's cats is deleted, archived or already logged. */
 export const reminderPressed = createAction<{ prefill: SessionPrefill | null }>('reminderPressed');
 export const reminderPressHandled = createAction('reminderPressHandled');

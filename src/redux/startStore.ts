@@ -1,5 +1,6 @@
 import { addListener, isAnyOf, type Action } from '@reduxjs/toolkit';
 import { noop } from 'es-toolkit/function';
+import { listTimerStarts } from '../domain/reminders/playtimes';
 import type { CoreServices } from '../types/services';
 import * as actions from './actions';
 import { waitForCommands } from './commands';
@@ -38,6 +39,12 @@ function subscribeToActions({ dispatch }: Store) {
     addListener({
       actionCreator: actions.sessionsLogged,
       effect: ({ payload }) => dispatch(dismissAnsweredReminders(payload.sessions)),
+    }),
+  );
+  dispatch(
+    addListener({
+      actionCreator: actions.timerChanged,
+      effect: ({ payload }) => dispatch(dismissAnsweredReminders(listTimerStarts(payload))),
     }),
   );
 }

@@ -21,3 +21,8 @@ export function formatList(items: readonly string[]): string {
     ? items.join('')
     : `${items.slice(0, -1).join(', ')} and ${items.at(-1)}`;
 }
+
+/** Replaces each run of spaces and line breaks with one space, and trims both ends. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}

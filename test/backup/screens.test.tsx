@@ -99,3 +99,12 @@ test('a restore from the unreadable-storage screen opens Today', async () => {
 
   expectRestoredToday();
 });
+
+test('a restore on a new phone asks for permission and schedules the reminders', async () => {
+  const services = await launchApp({ isFreshInstall: true });
+  await pickArchive(services);
+
+  await pressButton('Restore');
+
+  expect(await services.notifications.listPending()).not.toHaveLength(0);
+});

@@ -74,6 +74,17 @@ describe('the cat form', () => {
     expect((await readStoredData(services)).cats).toEqual([]);
   });
 
+  it('rejects the name of another cat in any case', async () => {
+    await launchApp();
+    await openTab('Cats');
+    await pressButton('Add a cat');
+
+    await enterText('Name', ' miso');
+    await pressButton('Save');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('You already have a cat with that name.');
+  });
+
   it('changes the name and daily goal that Today shows', async () => {
     const services = await launchCatForm();
 

@@ -34,6 +34,16 @@ describe('the play timer', () => {
     expect(screen.getByText('Start timer')).toBeOnTheScreen();
   });
 
+  it('blocks archiving its cat', async () => {
+    await launchTimer();
+    await pressButton('Minimise');
+    await pressButton(/^Miso, /);
+
+    await pressButton('Archive');
+
+    expect(screen.getByRole('alert')).toHaveTextContent('Finish or discard Miso’s timer first.');
+  });
+
   it('counts today’s sessions and the elapsed time toward the daily goal', async () => {
     const services = await launchTimer({
       sessions: [buildSession('2027-03-01T09:00', { durationMin: 10 })],

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { deleteCat } from '../../src/redux/thunks/cats';
 import { setAppState } from '../nativeModules/appState';
-import { buildPrefs, buildSession, buildSlot } from '../support/builders';
+import { buildCat, buildPrefs, buildSession, buildSlot } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import {
   advanceClock,
@@ -91,6 +91,18 @@ describe('an unanswered playtime', () => {
     expect(screen.getByLabelText('Start time, 18:00')).toBeOnTheScreen();
   });
 
+  it('makes "Log play" preselect its cat while it is recent', async () => {
+    await launchApp({
+      time: '2027-03-01T17:05',
+      cats: [buildCat('Miso'), buildCat('Otto')],
+      slots: [buildSlot('18:00'), buildSlot('17:00', { catId: 'otto' })],
+    });
+
+    await pressButton('Log play');
+
+    expect(screen.getByRole('checkbox', { checked: true })).toHaveTextContent('Otto');
+  });
+
   it('is no longer offered once it is logged', async () => {
     await launchApp({ time: '2027-03-01T20:00', slots });
 
@@ -114,6 +126,17 @@ describe('"Log it"', () => {
     await pressButton('Save');
 
     expect(screen.getByLabelText(/^Miso, 15 of 20 minutes today, 1 session/)).toBeOnTheScreen();
+  });
+
+  it('closes an open dialog', async () => {
+    const services = await launchApp({ slots: [buildSlot('18:00')] });
+    await pressButton('Settings');
+    await pressButton('Delete all data');
+    await advanceClock(services, '2027-03-01T18:00');
+
+    await pressNotificationAction(services, 'log');
+
+    expect(screen.queryByText('Delete all data?', { includeHiddenElements: true })).toBeNull();
   });
 
   it('opens Today for a deleted cat', async () => {

@@ -87,9 +87,9 @@ export function ControlPanel({ api, state, scheduler }: ControlPanelProps) {
           Fire next reminder
         </button>
         <span className="caption">
-          {scheduler.pending.length} pending
-          {nextNotification &&
-            ` · next on ${formatWallClock(toLocalDateTime(nextNotification.fireAt, settings.timeZone), timePattern)}`}
+          {nextNotification
+            ? `${scheduler.pending.length} pending · next on ${formatWallClock(toLocalDateTime(nextNotification.fireAt, settings.timeZone), timePattern)}`
+            : 'None pending. Turn on a playtime or press Demo.'}
         </span>
       </Section>
       <Section title="Phone">

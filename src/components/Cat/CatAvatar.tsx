@@ -1,6 +1,6 @@
+import type { Expression } from '../../domain/artwork/expressions';
 import type { Cat } from '../../types/cat';
 import { CatFace } from '../artwork/CatFace';
-import type { Expression } from '../artwork/expressions';
 import { Photo } from '../Photo/Photo';
 
 interface Props {

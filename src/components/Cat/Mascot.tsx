@@ -1,6 +1,6 @@
 import { View } from 'react-native';
+import type { Expression } from '../../domain/artwork/expressions';
 import type { Coat } from '../../types/cat';
-import type { Expression } from '../artwork/expressions';
 import { SittingCat } from '../artwork/SittingCat';
 import { useStyles } from './Cat.styles';
 

@@ -1,9 +1,9 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
 import { MAX_FONT_SCALES } from '../../constants/theme';
+import type { Expression } from '../../domain/artwork/expressions';
 import { useIsSmallScreen } from '../../hooks/useIsSmallScreen';
 import type { Coat } from '../../types/cat';
-import type { Expression } from '../artwork/expressions';
 import { Button } from '../Button/Button';
 import { Mascot } from '../Cat/Mascot';
 import { ThemedText } from '../ThemedText/ThemedText';

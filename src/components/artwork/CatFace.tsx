@@ -1,10 +1,10 @@
 import { memo } from 'react';
+import { COAT_PALETTES } from '../../domain/artwork/coats';
+import type { Expression } from '../../domain/artwork/expressions';
+import { createCirclePath } from '../../domain/artwork/pathData';
 import type { Coat } from '../../types/cat';
 import { ArtworkCanvas } from './ArtworkCanvas';
-import { COAT_PALETTES } from './coats';
-import type { Expression } from './expressions';
 import { Head } from './layers/Head';
-import { createCirclePath } from './pathData';
 import { Shape } from './Shape';
 
 const BACKGROUND_PATH = createCirclePath(70, 70, 70);

@@ -1,24 +1,14 @@
 import { useContext } from 'react';
 import { Path } from 'react-native-svg';
-import { convertToGrayscale, type HexColor } from './colors';
+import { convertToGrayscale, type HexColor } from '../../domain/artwork/colors';
+import type { ShapeData } from '../../domain/artwork/pathData';
 import { GrayscaleContext } from './GrayscaleContext';
-
-interface ShapeProps {
-  d: string;
-  fill?: HexColor;
-  fillOpacity?: number;
-  stroke?: HexColor;
-  strokeWidth?: number;
-  strokeOpacity?: number;
-  strokeDasharray?: string;
-  transform?: string;
-}
 
 /**
  * The primitive of every layer: a path with round caps and joins and no default fill.
  * It omits `opacity`, which costs an offscreen layer; use `fillOpacity` or `strokeOpacity`.
  */
-export function Shape({ fill, stroke, ...pathProps }: ShapeProps) {
+export function Shape({ fill, stroke, ...pathProps }: ShapeData) {
   const isGrayscale = useContext(GrayscaleContext);
 
   return (

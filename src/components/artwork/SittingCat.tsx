@@ -1,8 +1,8 @@
 import { memo } from 'react';
+import { COAT_PALETTES } from '../../domain/artwork/coats';
+import type { Expression } from '../../domain/artwork/expressions';
 import type { Coat } from '../../types/cat';
 import { ArtworkCanvas } from './ArtworkCanvas';
-import { COAT_PALETTES } from './coats';
-import type { Expression } from './expressions';
 import { Body } from './layers/Body';
 import { Head } from './layers/Head';
 

@@ -1,10 +1,10 @@
 import { isHiddenFromAccessibility, render, screen } from '@testing-library/react-native';
 import { ClipPath, G, Path, Svg } from 'react-native-svg';
+import { COAT_PALETTES } from '../../domain/artwork/coats';
 import { COATS } from '../../types/cat';
 import { MOODS } from '../../types/session';
 import { STICKER_KEYS } from '../../types/sticker';
 import { CatFace } from './CatFace';
-import { COAT_PALETTES } from './coats';
 import { Mouth } from './layers/Mouth';
 import { SittingCat } from './SittingCat';
 import { StickerBadge } from './StickerBadge';

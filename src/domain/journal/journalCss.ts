@@ -52,8 +52,6 @@ h1 { margin: 1mm 0; font-size: 28pt; font-weight: 800; line-height: 1.2; }
   background: ${colors.card};
   object-fit: cover;
 }
-.portrait .head { fill: var(--cat-color); }
-.portrait .features { fill: none; stroke: ${colors.card}; stroke-width: 3; stroke-linecap: round; }
 .totals { margin-top: 4mm; }
 .total {
   display: inline-block;

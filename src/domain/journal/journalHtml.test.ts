@@ -1,5 +1,6 @@
 import { buildCat, buildSession } from '../../../test/support/builders';
 import { buildTestJournal } from '../../../test/support/buildTestJournal';
+import { COAT_PALETTES } from '../artwork/coats';
 import { buildJournalHtml } from './journalHtml';
 
 const DEFAULT_OPTIONS = { thumbnails: new Map(), is24Hour: true, accent: 'green' };
@@ -30,6 +31,15 @@ describe('buildJournalHtml', () => {
         'Miso · 10 min 09:00 · Wand · Happy Backflip ' +
         'Otto · 5 min 18:05 · Ball · Meh',
     );
+  });
+
+  it('draws a cat that has no photo in the colors of its coat', () => {
+    const html = buildHtml({
+      cats: [buildCat('Miso', { coat: 'ginger' })],
+      sessions: [buildSession('2027-03-01T09:00')],
+    });
+
+    expect(html).toContain(`fill="${COAT_PALETTES.ginger.fur}"`);
   });
 
   it('follows a 12-hour clock', () => {

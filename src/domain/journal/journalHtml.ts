@@ -13,6 +13,7 @@ import { groupIntoDays, type DiaryDay } from '../diary';
 import { filterByCat } from '../sessionQueries';
 import { getSessionCat, listCoverTotals, type Journal } from './journal';
 import { buildJournalCss, getCatColorClass } from './journalCss';
+import { renderDrawnPortrait } from './journalPortrait';
 import { formatJournalRange } from './journalRange';
 
 /** Base64 JPEG data by `photoUri`. */
@@ -34,11 +35,6 @@ interface RenderContext {
 /** Android's converter enables JavaScript and file access, and the journal needs neither. */
 const CONTENT_SECURITY_POLICY = "default-src 'none'; img-src data:; style-src 'unsafe-inline'";
 
-const DRAWN_PORTRAIT = `<svg class="portrait" viewBox="0 0 100 100" aria-hidden="true">
-<path class="head" d="M22 44Q18 20 24 19Q31 19 40 30Q50 27 60 30Q69 19 76 19Q82 20 78 44C92 70 72 82 50 82S8 70 22 44Z"/>
-<path class="features" d="M30 55Q36 46 42 55M58 55Q64 46 70 55M48 61H52M41 67Q47 73 50 63Q53 73 59 67"/>
-</svg>`;
-
 function renderPhoto(photoUri: string | null, className: string, thumbnails: Thumbnails): string {
   const base64 = photoUri === null ? undefined : thumbnails.get(photoUri);
   return base64 ? `<img class="${className}" alt="" src="data:image/jpeg;base64,${base64}">` : '';
@@ -49,7 +45,7 @@ function renderCoverCat(cat: Cat, { journal, thumbnails }: RenderContext): strin
   const sessionCount = filterByCat(journal.sessions, cat.id).length;
   const caption = `<b>${escapeHtml(cat.name)}</b> ${formatCount(sessionCount, 'session')}`;
   return `<div class="cat ${getCatColorClass(cat)}">
-${renderPhoto(cat.photoUri, 'portrait', thumbnails) || DRAWN_PORTRAIT}
+${renderPhoto(cat.photoUri, 'portrait', thumbnails) || renderDrawnPortrait(cat.coat)}
 ${journal.cats.length > 1 ? caption : ''}
 </div>`;
 }

@@ -2,6 +2,7 @@ import { sortBy, uniqBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
 import { HOUR_MS } from '../../constants/durations';
 import type { AppData } from '../../types/appData';
+import type { PlayTimer } from '../../types/playTimer';
 import type { Playtime } from '../../types/reminder';
 import type { Session } from '../../types/session';
 import type { Settings } from '../../types/settings';
@@ -20,7 +21,7 @@ import { listActiveSlots } from './slots';
 
 const PLAN_DAY_COUNT = 14;
 
-type PlayStart = Pick<Session, 'catId' | 'startAt' | 'fromReminderSlotId'>;
+export type PlayStart = Pick<Session, 'catId' | 'startAt' | 'fromReminderSlotId'>;
 
 /** Returns the day on which reminders resume, or null if they are not paused on `today`. */
 export function getResumeDate({ pausedUntil }: Settings, today: LocalDate): LocalDate | null {
@@ -55,15 +56,16 @@ export function listSessionsNear(data: AppData, date: LocalDate): Session[] {
   });
 }
 
-/** Includes the play timer, which is play that has started although no session is saved yet. */
+/** A timer is play that has started, although no session is saved yet. */
+export function listTimerStarts(timer: PlayTimer | null): PlayStart[] {
+  return (
+    timer?.catIds.map(catId => ({ catId, startAt: timer.startedAt, fromReminderSlotId: null })) ??
+    []
+  );
+}
+
 export function listPlayStartsNear(data: AppData, date: LocalDate): PlayStart[] {
-  const { timer } = data;
-  const timerStarts = timer?.catIds.map(catId => ({
-    catId,
-    startAt: timer.startedAt,
-    fromReminderSlotId: null,
-  }));
-  return [...listSessionsNear(data, date), ...(timerStarts ?? [])];
+  return [...listSessionsNear(data, date), ...listTimerStarts(data.timer)];
 }
 
 /** Returns the playtimes on `date` outside quiet hours, earliest first, one per cat and instant. */

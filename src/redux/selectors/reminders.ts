@@ -1,5 +1,6 @@
 import { createSelector } from '@reduxjs/toolkit';
 import { uniq } from 'es-toolkit/array';
+import { MINUTE_MS } from '../../constants/durations';
 import { findNextReminder } from '../../domain/reminders/nextReminder';
 import { getResumeDate } from '../../domain/reminders/playtimes';
 import { getCatSchedule } from '../../domain/reminders/slots';
@@ -10,6 +11,8 @@ import type { StoreState } from '../store';
 import { selectActiveCats, selectCatFilterArgument, selectCatIdArgument } from './cats';
 import { selectDeviceTime, selectIs24Hour, selectTimeZone, selectToday } from './deviceTime';
 import { selectSettings } from './settings';
+
+const DUE_PERIOD_MS = 30 * MINUTE_MS;
 
 const selectData = (state: StoreState) => state.data;
 const selectPlan = (state: StoreState) => state.data.plan;
@@ -51,9 +54,19 @@ export const selectUnansweredPlaytime = createSelector(
   findUnansweredPlaytime,
 );
 
-/** The one cat to preselect when none is chosen: the next one due, or else the first. */
-export function selectDefaultCatIds(state: StoreState): string[] {
-  const catIds =
-    selectNextReminder(state, null)?.catIds ?? selectActiveCats(state).map(cat => cat.id);
-  return catIds.slice(0, 1);
+/** Whether the unanswered playtime is so recent that the owner is probably about to play. */
+export function selectIsPlaytimeDue(state: StoreState, catId: string | null): boolean {
+  const playtime = selectUnansweredPlaytime(state, catId);
+  return (
+    playtime !== null &&
+    selectDeviceTime(state).now - Date.parse(playtime.playtimeAt) <= DUE_PERIOD_MS
+  );
+}
+
+/** The one cat to preselect when none is chosen: the one due now or next, or else the first. */
+export function selectDefaultCatId(state: StoreState): string | undefined {
+  if (selectIsPlaytimeDue(state, null)) {
+    return selectUnansweredPlaytime(state, null)?.catId;
+  }
+  return selectNextReminder(state, null)?.catIds[0] ?? selectActiveCats(state)[0]?.id;
 }

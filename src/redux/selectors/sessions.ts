@@ -19,3 +19,6 @@ export function requireSession(state: StoreState, sessionId: string): Session {
   }
   return session;
 }
+
+export const selectIsCatInTimer = (state: StoreState, catId: string) =>
+  selectTimer(state)?.catIds.includes(catId) ?? false;

@@ -3,13 +3,14 @@ import { unionBy } from 'es-toolkit/array';
 import { isEqual } from 'es-toolkit/predicate';
 import { EMPTY_DATA } from '../../constants/defaults';
 import { omitCatRecords } from '../../domain/cats';
-import { isAnsweredBy } from '../../domain/reminders/playtimes';
+import { isAnsweredBy, listTimerStarts } from '../../domain/reminders/playtimes';
 import {
   catDeleted,
   planRebuilt,
   reminderSnoozed,
   sessionsLogged,
   settingsChanged,
+  timerChanged,
 } from '../actions';
 
 // A rebuild with an equal result keeps the previous arrays, so that it writes nothing.
@@ -30,6 +31,9 @@ export const snoozesReducer = createReducer(EMPTY_DATA.snoozes, builder =>
     )
     .addCase(sessionsLogged, (snoozes, { payload }) =>
       snoozes.filter(snooze => !isAnsweredBy(snooze, payload.sessions)),
+    )
+    .addCase(timerChanged, (snoozes, { payload }) =>
+      snoozes.filter(snooze => !isAnsweredBy(snooze, listTimerStarts(payload))),
     )
     .addCase(settingsChanged, (snoozes, { payload }) => (payload.pausedUntil ? [] : snoozes))
     .addCase(catDeleted, (snoozes, { payload }) => omitCatRecords(snoozes, payload.catId)),

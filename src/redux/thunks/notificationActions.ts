@@ -1,5 +1,4 @@
 import { noop } from 'es-toolkit/function';
-import { listNotificationPlaytimes } from '../../domain/reminders/notificationContent';
 import { isAnsweredBy, listSessionsNear } from '../../domain/reminders/playtimes';
 import { getPrefillTime } from '../../domain/reminders/prefill';
 import { createSnooze } from '../../domain/reminders/snoozes';
@@ -7,41 +6,55 @@ import { createSessionStart, getUsualPlay } from '../../domain/sessionForm';
 import type { ReminderTarget } from '../../types/reminder';
 import type { NotificationAction, ReminderNotification } from '../../types/services/notifications';
 import type { Session } from '../../types/session';
-import type { LocalDate } from '../../types/time';
 import { toIsoDateTime } from '../../utils/timeZones';
 import { reminderPressed, reminderSnoozed, sessionsLogged } from '../actions';
-import { createCommand, waitForCommands } from '../commands';
+import { createCommand, waitForCommands, type CommandContext } from '../commands';
 import { readCurrentMinute, readDeviceTime } from '../readDeviceTime';
 import { selectActiveCats } from '../selectors/cats';
 import { selectHasSchedulingFailed } from '../selectors/reminders';
 import { selectSession } from '../selectors/sessions';
-import type { StoreState, Thunk } from '../store';
+import type { Thunk } from '../store';
 import { buildNewAwards } from './awards';
 
-function listActiveTargets(state: StoreState, { targets }: ReminderNotification): ReminderTarget[] {
-  return targets.filter(({ catId }) => selectActiveCats(state).some(cat => cat.id === catId));
+/** A combined notification stays displayed after a session is logged for only some of its cats. */
+function listUnansweredTargets(
+  { services, getState }: CommandContext,
+  notification: ReminderNotification,
+): ReminderTarget[] {
+  const { fireAt, playtimeAt, targets } = notification;
+  const state = getState();
+  const pressedAt = toIsoDateTime(services.clock.getTime());
+  const newSessions = listSessionsNear(state.data, readDeviceTime(services).today).filter(
+    ({ createdAt }) => createdAt >= fireAt && createdAt <= pressedAt,
+  );
+  return targets
+    .filter(({ catId }) => selectActiveCats(state).some(cat => cat.id === catId))
+    .filter(target => !isAnsweredBy({ ...target, playtimeAt }, newSessions));
 }
 
-const requestSessionForm = createCommand(
-  async ({ services, getState, dispatch }, notification: ReminderNotification) => {
-    const reminderTargets = listActiveTargets(getState(), notification);
-    const catIds = reminderTargets.map(target => target.catId);
-    const startAt = toIsoDateTime(getPrefillTime(notification, readCurrentMinute(services.clock)));
-    dispatch(
-      reminderPressed({ prefill: catIds.length > 0 ? { catIds, startAt, reminderTargets } : null }),
-    );
-  },
-);
+const requestSessionForm = createCommand(async (context, notification: ReminderNotification) => {
+  const { services, dispatch } = context;
+  const reminderTargets = listUnansweredTargets(context, notification);
+  const catIds = reminderTargets.map(target => target.catId);
+  const startAt = toIsoDateTime(getPrefillTime(notification, readCurrentMinute(services.clock)));
+  dispatch(
+    reminderPressed({ prefill: catIds.length > 0 ? { catIds, startAt, reminderTargets } : null }),
+  );
+});
 
-const saveSnoozes = createCommand(
-  ({ services, getState, commit }, notification: ReminderNotification) => {
-    const { settings } = getState().data;
-    const snoozes = listNotificationPlaytimes(notification).map(playtime =>
-      createSnooze(playtime, services.clock.getTime(), settings, services.device.getTimeZone()),
-    );
-    return commit(reminderSnoozed(snoozes));
-  },
-);
+const saveSnoozes = createCommand((context, notification: ReminderNotification) => {
+  const { services, getState, commit } = context;
+  const { settings } = getState().data;
+  const snoozes = listUnansweredTargets(context, notification).map(target =>
+    createSnooze(
+      { ...target, playtimeAt: notification.playtimeAt },
+      services.clock.getTime(),
+      settings,
+      services.device.getTimeZone(),
+    ),
+  );
+  return commit(reminderSnoozed(snoozes));
+});
 
 /** Rejects if the snooze is not saved, or if the rebuild that follows fails to schedule it. */
 function snoozeReminder(notification: ReminderNotification): Thunk {
@@ -58,25 +71,10 @@ function snoozeReminder(notification: ReminderNotification): Thunk {
   };
 }
 
-/** A combined notification stays displayed after a session is logged for only some of its cats. */
-function listUnansweredTargets(
-  state: StoreState,
-  notification: ReminderNotification,
-  today: LocalDate,
-): ReminderTarget[] {
-  const { fireAt, playtimeAt } = notification;
-  const newSessions = listSessionsNear(state.data, today).filter(
-    ({ createdAt }) => createdAt >= fireAt,
-  );
-  return listActiveTargets(state, notification).filter(
-    target => !isAnsweredBy({ ...target, playtimeAt }, newSessions),
-  );
-}
-
 const logUsualSessions = createCommand((context, notification: ReminderNotification) => {
   const state = context.getState();
-  const { now, today, timeZone } = readDeviceTime(context.services);
-  const sessions = listUnansweredTargets(state, notification, today)
+  const { now, timeZone } = readDeviceTime(context.services);
+  const sessions = listUnansweredTargets(context, notification)
     .map(({ catId, slotId }): Session => {
       const usualPlay = getUsualPlay(state.data.sessionsByMonth, catId);
       return {

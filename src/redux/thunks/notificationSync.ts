@@ -1,13 +1,13 @@
 import { isAwaitingDelivery } from '../../domain/reminders/lateDelivery';
 import { listNotificationPlaytimes } from '../../domain/reminders/notificationContent';
 import { buildNotificationPlan } from '../../domain/reminders/notificationPlan';
-import { isAnsweredBy } from '../../domain/reminders/playtimes';
+import { isAnsweredBy, type PlayStart } from '../../domain/reminders/playtimes';
 import { listPendingSnoozes } from '../../domain/reminders/snoozes';
+import { listSupersededNotifications } from '../../domain/reminders/supersededNotifications';
 import type {
   NotificationScheduler,
   ReminderNotification,
 } from '../../types/services/notifications';
-import type { Session } from '../../types/session';
 import { planRebuilt, schedulingFinished } from '../actions';
 import { createCommand, type CommandContext } from '../commands';
 import { readDeviceTime } from '../readDeviceTime';
@@ -32,6 +32,11 @@ async function applyPlan(
   // Every request settles before a failure is reported, so none overlaps the next command.
   await Promise.allSettled(requests);
   await Promise.all(requests);
+}
+
+async function dismissSuperseded(scheduler: NotificationScheduler): Promise<void> {
+  const superseded = listSupersededNotifications(await scheduler.listDisplayed());
+  await Promise.all(superseded.map(({ id }) => scheduler.dismissNotification(id)));
 }
 
 async function rebuildPlan({ services, getState, commit }: CommandContext): Promise<void> {
@@ -61,17 +66,18 @@ export const syncNotifications = createCommand(async context => {
   }
   try {
     await rebuildPlan(context);
+    await dismissSuperseded(context.services.notifications);
     context.dispatch(schedulingFinished({ hasFailed: false }));
   } catch {
     context.dispatch(schedulingFinished({ hasFailed: true }));
   }
 });
 
-/** Removes each displayed or overdue notification whose playtimes `sessions` all answer. */
+/** Removes each displayed or overdue notification whose playtimes `playStarts` all answer. */
 export const dismissAnsweredReminders = createCommand(
-  async ({ services: { notifications, clock } }, sessions: Session[]) => {
+  async ({ services: { notifications, clock } }, playStarts: PlayStart[]) => {
     const isAnswered = (notification: ReminderNotification) =>
-      listNotificationPlaytimes(notification).every(playtime => isAnsweredBy(playtime, sessions));
+      listNotificationPlaytimes(notification).every(playtime => isAnsweredBy(playtime, playStarts));
     const [displayed, pending] = await Promise.all([
       notifications.listDisplayed(),
       notifications.listPending(),

@@ -7,11 +7,11 @@ import { Section } from '../../components/Section/Section';
 import { TextField } from '../../components/TextField/TextField';
 import { showSuccessToast } from '../../components/Toast/showToast';
 import { DEFAULT_DAILY_GOAL_MIN } from '../../constants/defaults';
-import { nameInputSchema } from '../../domain/inputSchemas';
+import { createUniqueNameSchema } from '../../domain/inputSchemas';
 import { useAppStore } from '../../hooks/store';
 import { useFormSubmission } from '../../hooks/useFormSubmission';
 import { usePhotoDraft } from '../../hooks/usePhotoDraft';
-import { selectCat } from '../../redux/selectors/cats';
+import { selectCat, selectCats } from '../../redux/selectors/cats';
 import type { Thunk } from '../../redux/store';
 import { addCat, deleteCat, editCat, setCatArchived, type CatInput } from '../../redux/thunks/cats';
 import type { StackScreenProps } from '../../types/navigation';
@@ -31,6 +31,11 @@ export function CatFormScreen({ route, navigation }: StackScreenProps<'CatForm'>
   const styles = useStyles();
   const { dispatch, getState } = useAppStore();
   const [storedCat] = useState(() => selectCat(getState(), route.params?.catId));
+  const [otherNames] = useState(() =>
+    selectCats(getState())
+      .map(cat => cat.name)
+      .filter(name => name !== storedCat?.name),
+  );
   const initialValues = storedCat
     ? pick(storedCat, ['name', 'coat', 'energy', 'dailyGoalMin'])
     : NEW_CAT_VALUES;
@@ -38,7 +43,7 @@ export function CatFormScreen({ route, navigation }: StackScreenProps<'CatForm'>
   const [showsErrors, setShowsErrors] = useState(false);
   const { photo, setPhoto, hasPhotoChanged } = usePhotoDraft(storedCat?.photoUri ?? null);
   const submission = useFormSubmission(hasPhotoChanged || !isEqual(values, initialValues));
-  const { data: name, error } = nameInputSchema.safeParse(values.name);
+  const { data: name, error } = createUniqueNameSchema(otherNames).safeParse(values.name);
   const nameError = showsErrors ? error?.issues[0]?.message : undefined;
 
   const editValues = (changes: Partial<CatInput>) =>

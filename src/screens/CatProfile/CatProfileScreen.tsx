@@ -9,12 +9,13 @@ import { LinkRow } from '../../components/ListRow/LinkRow';
 import { NoticeBanner } from '../../components/NoticeBanner/NoticeBanner';
 import { Page } from '../../components/Page/Page';
 import { StackHeader } from '../../components/Page/StackHeader';
-import { showSuccessToast } from '../../components/Toast/showToast';
+import { showErrorToast, showSuccessToast } from '../../components/Toast/showToast';
 import { useStoreSelector } from '../../hooks/store';
 import { useCommandRunner } from '../../hooks/useCommandRunner';
 import { useRetainedValue } from '../../hooks/useRetainedValue';
 import { selectCat } from '../../redux/selectors/cats';
 import { selectScheduleSummary } from '../../redux/selectors/reminders';
+import { selectIsCatInTimer } from '../../redux/selectors/sessions';
 import { selectLifetimeSummary } from '../../redux/selectors/stats';
 import { setCatArchived } from '../../redux/thunks/cats';
 import type { StackScreenProps } from '../../types/navigation';
@@ -27,6 +28,7 @@ export function CatProfileScreen({ route, navigation }: StackScreenProps<'CatPro
   const { catId } = route.params;
   const runCommand = useCommandRunner();
   const cat = useRetainedValue(useStoreSelector(state => selectCat(state, catId)));
+  const isInTimer = useStoreSelector(state => selectIsCatInTimer(state, catId));
   const scheduleSummary = useStoreSelector(state => selectScheduleSummary(state, catId));
   const { zoomiesToy, sessionsWithPhoto } = useStoreSelector(state =>
     selectLifetimeSummary(state, catId),
@@ -36,7 +38,9 @@ export function CatProfileScreen({ route, navigation }: StackScreenProps<'CatPro
   }
 
   const toggleArchived = async () => {
-    if (await runCommand(setCatArchived(catId, !cat.archived))) {
+    if (isInTimer) {
+      showErrorToast(`Finish or discard ${cat.name}’s timer first.`);
+    } else if (await runCommand(setCatArchived(catId, !cat.archived))) {
       showSuccessToast(cat.archived ? `${cat.name} is back on Today` : `${cat.name} is archived`);
     }
   };

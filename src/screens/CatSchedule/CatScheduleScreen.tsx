@@ -50,6 +50,16 @@ export function CatScheduleScreen({ route, navigation }: StackScreenProps<'CatSc
     }
   }
 
+  const isNewSchedule = !storedSchedule.slots.some(slot => slot.enabled);
+  const copyButton = (
+    <CopyScheduleButton
+      targetCatId={cat.id}
+      onCopy={sourceCatId =>
+        setSchedule(copySchedule(selectCatSchedule(getState(), sourceCatId), schedule, generateId))
+      }
+    />
+  );
+
   return (
     <FormPage
       header={
@@ -61,6 +71,7 @@ export function CatScheduleScreen({ route, navigation }: StackScreenProps<'CatSc
       hasFieldErrors={showsErrors && !isValid}
       onSave={saveForm}
     >
+      {isNewSchedule && copyButton}
       {slots.map(slot => (
         <SlotCard
           key={slot.id}
@@ -81,14 +92,7 @@ export function CatScheduleScreen({ route, navigation }: StackScreenProps<'CatSc
       />
       <SoundField sound={prefs.sound} onChange={sound => editPrefs({ sound })} />
       <NudgeCard prefs={prefs} onChange={editPrefs} />
-      <CopyScheduleButton
-        targetCatId={cat.id}
-        onCopy={sourceCatId =>
-          setSchedule(
-            copySchedule(selectCatSchedule(getState(), sourceCatId), schedule, generateId),
-          )
-        }
-      />
+      {!isNewSchedule && copyButton}
     </FormPage>
   );
 }

@@ -1,3 +1,4 @@
+import { compact } from 'es-toolkit/array';
 import HourglassIcon from 'lucide-react-native/icons/hourglass';
 import { useState } from 'react';
 import { NoticeBanner } from '../../components/NoticeBanner/NoticeBanner';
@@ -13,7 +14,7 @@ import {
 import { useAppStore, useStoreSelector } from '../../hooks/store';
 import { selectActiveCats } from '../../redux/selectors/cats';
 import { selectDeviceTime } from '../../redux/selectors/deviceTime';
-import { selectDefaultCatIds } from '../../redux/selectors/reminders';
+import { selectDefaultCatId } from '../../redux/selectors/reminders';
 import { selectSessionsByMonth } from '../../redux/selectors/sessions';
 import { logSessions } from '../../redux/thunks/sessions';
 import type { StackScreenProps } from '../../types/navigation';
@@ -33,7 +34,7 @@ export function LogSessionScreen({
     const state = store.getState();
     const { now, timeZone } = selectDeviceTime(state);
     return {
-      catIds: prefill?.catIds ?? selectDefaultCatIds(state),
+      catIds: prefill?.catIds ?? compact([selectDefaultCatId(state)]),
       start: createSessionStart(prefill?.startAt ? Date.parse(prefill.startAt) : now, timeZone),
       sessionsByMonth: selectSessionsByMonth(state),
     };

@@ -1,7 +1,7 @@
+import type { CoatPalette } from '../../../domain/artwork/coats';
+import { BLACK } from '../../../domain/artwork/colors';
+import { createEllipsePath } from '../../../domain/artwork/pathData';
 import { ClippedGroup } from '../ClippedGroup';
-import type { CoatPalette } from '../coats';
-import { BLACK } from '../colors';
-import { createEllipsePath } from '../pathData';
 import { Shape } from '../Shape';
 import { BodyPattern } from './BodyPattern';
 

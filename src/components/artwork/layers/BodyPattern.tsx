@@ -1,5 +1,5 @@
-import type { CoatPattern } from '../coats';
-import { createCirclePath, createEllipsePath } from '../pathData';
+import type { CoatPattern } from '../../../domain/artwork/coats';
+import { createCirclePath, createEllipsePath } from '../../../domain/artwork/pathData';
 import { Shape } from '../Shape';
 
 const PATHS = {

@@ -1,6 +1,6 @@
+import { BLACK, type HexColor, WHITE } from '../../../domain/artwork/colors';
+import { createCirclePath } from '../../../domain/artwork/pathData';
 import type { StickerKey } from '../../../types/sticker';
-import { BLACK, type HexColor, WHITE } from '../colors';
-import { createCirclePath } from '../pathData';
 import { Shape } from '../Shape';
 
 const BORDER_WIDTH = 6;

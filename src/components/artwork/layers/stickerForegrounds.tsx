@@ -1,9 +1,9 @@
 import type { ComponentType } from 'react';
 import { G } from 'react-native-svg';
+import { COAT_PALETTES } from '../../../domain/artwork/coats';
+import { WHITE } from '../../../domain/artwork/colors';
+import { createEllipsePath, createStarPath } from '../../../domain/artwork/pathData';
 import type { StickerKey } from '../../../types/sticker';
-import { COAT_PALETTES } from '../coats';
-import { WHITE } from '../colors';
-import { createEllipsePath, createStarPath } from '../pathData';
 import { Shape } from '../Shape';
 import { Head } from './Head';
 import { Ball, Feather, Laser, Wand } from './toys';

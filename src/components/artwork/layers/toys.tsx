@@ -1,5 +1,5 @@
 import { G } from 'react-native-svg';
-import { createCirclePath } from '../pathData';
+import { createCirclePath } from '../../../domain/artwork/pathData';
 import { Shape } from '../Shape';
 
 // Every toy uses a 48 × 48 coordinate system.

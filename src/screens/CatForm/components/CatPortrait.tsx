@@ -1,12 +1,12 @@
 import CameraIcon from 'lucide-react-native/icons/camera';
 import { useState } from 'react';
 import { View } from 'react-native';
-import { COAT_PALETTES } from '../../../components/artwork/coats';
-import type { Expression } from '../../../components/artwork/expressions';
 import { SittingCat } from '../../../components/artwork/SittingCat';
 import { Button } from '../../../components/Button/Button';
 import { Photo } from '../../../components/Photo/Photo';
 import { PhotoSheet } from '../../../components/Photo/PhotoSheet';
+import { COAT_PALETTES } from '../../../domain/artwork/coats';
+import type { Expression } from '../../../domain/artwork/expressions';
 import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import type { Coat, EnergyLevel } from '../../../types/cat';
 import type { PhotoDraft } from '../../../types/photo';

@@ -4,6 +4,7 @@ import { useState } from 'react';
 import { Button } from '../../../components/Button/Button';
 import { ConfirmationDialog } from '../../../components/Dialog/ConfirmationDialog';
 import { useStoreSelector } from '../../../hooks/store';
+import { selectIsCatInTimer } from '../../../redux/selectors/sessions';
 import { selectLifetimeSummary } from '../../../redux/selectors/stats';
 import { listPhotoUris } from '../../../storage/photoFiles';
 import type { Cat } from '../../../types/cat';
@@ -20,6 +21,8 @@ export function DeleteCatButton({ cat, onArchive, onDelete }: Props) {
   const { sessionCount, sessionsWithPhoto } = useStoreSelector(state =>
     selectLifetimeSummary(state, cat.id),
   );
+  // Archiving would silently drop the cat's unsaved timer.
+  const canArchive = useStoreSelector(state => !cat.archived && !selectIsCatInTimer(state, cat.id));
   const photoCount = listPhotoUris([cat, ...sessionsWithPhoto]).length;
   const lossMessage = `This erases ${formatCount(sessionCount, 'session')}, ${formatCount(photoCount, 'photo')} and all of ${cat.name}’s reminders and stickers. It can’t be undone.`;
 
@@ -40,15 +43,15 @@ export function DeleteCatButton({ cat, onArchive, onDelete }: Props) {
         <ConfirmationDialog
           title={`Delete ${cat.name}?`}
           message={
-            cat.archived
-              ? lossMessage
-              : `${lossMessage} Archiving stops the reminders and keeps the diary.`
+            canArchive
+              ? `${lossMessage} Archiving stops the reminders and keeps the diary.`
+              : lossMessage
           }
           confirmLabel="Delete"
           onConfirm={() => closeAndRun(onDelete)}
           onClose={() => setIsConfirming(false)}
         >
-          {!cat.archived && (
+          {canArchive && (
             <Button
               label="Archive instead"
               icon={ArchiveIcon}

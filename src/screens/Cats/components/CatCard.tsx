@@ -1,6 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
 import { View } from 'react-native';
-import { COAT_PALETTES } from '../../../components/artwork/coats';
 import { SittingCat } from '../../../components/artwork/SittingCat';
 import { Card } from '../../../components/Card/Card';
 import { CatHeadline } from '../../../components/Cat/CatHeadline';
@@ -8,6 +7,7 @@ import { Fill } from '../../../components/Layout/Fill';
 import { Chevron } from '../../../components/ListRow/Chevron';
 import { Photo } from '../../../components/Photo/Photo';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
+import { COAT_PALETTES } from '../../../domain/artwork/coats';
 import { formatCatTraits } from '../../../domain/cats';
 import { useStoreSelector } from '../../../hooks/store';
 import { useHasLargeText } from '../../../hooks/useHasLargeText';

@@ -8,6 +8,7 @@ import { TOY_LABELS } from '../../../constants/labels';
 import { useStoreSelector } from '../../../hooks/store';
 import { selectCat } from '../../../redux/selectors/cats';
 import { selectMemory } from '../../../redux/selectors/diary';
+import { collapseWhitespace } from '../../../utils/textFormats';
 import { useStyles } from './MemoryCard.styles';
 
 export function MemoryCard({ catId }: { catId: string | null }) {
@@ -40,7 +41,7 @@ export function MemoryCard({ catId }: { catId: string | null }) {
         </ThemedText>
         {note !== '' && (
           <ThemedText variant="detail" color="onTint" numberOfLines={2}>
-            {note}
+            {collapseWhitespace(note)}
           </ThemedText>
         )}
       </Fill>

@@ -17,7 +17,7 @@ import { selectToday } from '../../../redux/selectors/deviceTime';
 import type { Session } from '../../../types/session';
 import { formatRelativeDate } from '../../../utils/dateFormats';
 import { getLocalDate, getTimeOfDay } from '../../../utils/localDates';
-import { formatMinutes } from '../../../utils/textFormats';
+import { collapseWhitespace, formatMinutes } from '../../../utils/textFormats';
 import { useStyles } from './SessionCard.styles';
 
 export const SessionCard = memo(({ session }: { session: Session }) => {
@@ -64,7 +64,7 @@ export const SessionCard = memo(({ session }: { session: Session }) => {
           numberOfLines={5}
           style={photoUri === null && !hasLargeText && styles.indentedNote}
         >
-          {note}
+          {collapseWhitespace(note)}
         </ThemedText>
       )}
     </Card>

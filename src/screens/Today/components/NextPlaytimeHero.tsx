@@ -16,7 +16,7 @@ import { useCommandRunner } from '../../../hooks/useCommandRunner';
 import { useIsSmallScreen } from '../../../hooks/useIsSmallScreen';
 import { useLayoutWidth } from '../../../hooks/useLayoutWidth';
 import { selectCats } from '../../../redux/selectors/cats';
-import { selectNextReminder } from '../../../redux/selectors/reminders';
+import { selectDefaultCatId, selectNextReminder } from '../../../redux/selectors/reminders';
 import { selectTimer } from '../../../redux/selectors/sessions';
 import { startPlayTimer } from '../../../redux/thunks/timer';
 import type { Cat } from '../../../types/cat';
@@ -30,7 +30,7 @@ const MAX_MASCOT_SIZE = 144;
 
 interface Props {
   catId: string | null;
-  /** The cat to show and to play with when no reminder is set. */
+  /** The cat to show when no reminder is set. */
   fallbackCat: Cat;
 }
 
@@ -42,6 +42,7 @@ export function NextPlaytimeHero({ catId, fallbackCat }: Props) {
   const hasTimer = useStoreSelector(state => selectTimer(state) !== null);
   const dueCats = filterCatsById(useStoreSelector(selectCats), reminder?.catIds ?? []);
   const cat = dueCats[0] ?? fallbackCat;
+  const playingCatId = useStoreSelector(state => catId ?? selectDefaultCatId(state)) ?? cat.id;
   const { width, onLayout } = useLayoutWidth(320);
   const { fontScale } = useWindowDimensions();
   const mascotSize = Math.min(MAX_MASCOT_SIZE, Math.floor(width - TEXT_WIDTH * fontScale));
@@ -49,7 +50,7 @@ export function NextPlaytimeHero({ catId, fallbackCat }: Props) {
   const buttonProps = { isCompact: useIsSmallScreen(), style: styles.button };
 
   async function openTimer() {
-    if (await runCommand(startPlayTimer(cat.id))) {
+    if (await runCommand(startPlayTimer(playingCatId))) {
       navigation.navigate('PlayTimer');
     }
   }
@@ -91,7 +92,7 @@ export function NextPlaytimeHero({ catId, fallbackCat }: Props) {
           {...buttonProps}
           label="Log play"
           icon={PlusIcon}
-          onPress={() => navigation.navigate('LogSession', { catIds: [cat.id] })}
+          onPress={() => navigation.navigate('LogSession', { catIds: [playingCatId] })}
         />
         <Button
           {...buttonProps}

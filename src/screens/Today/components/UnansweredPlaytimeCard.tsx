@@ -7,7 +7,7 @@ import { useStoreSelector } from '../../../hooks/store';
 import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { selectCat } from '../../../redux/selectors/cats';
 import { selectTimeZone } from '../../../redux/selectors/deviceTime';
-import { selectUnansweredPlaytime } from '../../../redux/selectors/reminders';
+import { selectIsPlaytimeDue, selectUnansweredPlaytime } from '../../../redux/selectors/reminders';
 import { getTimeOfDay } from '../../../utils/localDates';
 import { toLocalDateTime } from '../../../utils/timeZones';
 
@@ -16,6 +16,7 @@ export function UnansweredPlaytimeCard({ catId }: { catId: string | null }) {
   const formatTime = useTimeFormatter();
   const timeZone = useStoreSelector(selectTimeZone);
   const playtime = useStoreSelector(state => selectUnansweredPlaytime(state, catId), isEqual);
+  const isDue = useStoreSelector(state => selectIsPlaytimeDue(state, catId));
   const cat = useStoreSelector(state => selectCat(state, playtime?.catId));
   if (playtime === null || cat === undefined) {
     return null;
@@ -27,7 +28,7 @@ export function UnansweredPlaytimeCard({ catId }: { catId: string | null }) {
     <Card holdsRows>
       <LinkRow
         icon={PawPrintIcon}
-        title={`Did you play at ${time}?`}
+        title={isDue ? 'It’s playtime' : `Did you play at ${time}?`}
         detail={`Log it for ${cat.name}`}
         onPress={() => navigation.navigate('LogSession', prefill)}
       />

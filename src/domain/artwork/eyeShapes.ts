@@ -1,8 +1,7 @@
-import type { CoatPalette } from '../coats';
-import { WHITE } from '../colors';
-import type { EyeShape } from '../expressions';
-import { createCirclePath, createEllipsePath } from '../pathData';
-import { Shape } from '../Shape';
+import type { CoatPalette } from './coats';
+import { WHITE } from './colors';
+import type { EyeShape } from './expressions';
+import { createCirclePath, createEllipsePath, type ShapeData } from './pathData';
 
 const PUPIL_COLOR = '#1E1A22';
 
@@ -32,32 +31,23 @@ const PATHS = {
   closed: { eyelids: 'M31 67C35 73 45 73 49 67M71 67C75 73 85 73 89 67' },
 };
 
-interface EyesProps {
-  shape: EyeShape;
-  palette: CoatPalette;
-}
-
-export function Eyes({ shape, palette }: EyesProps) {
+export function listEyeShapes(shape: EyeShape, palette: CoatPalette): ShapeData[] {
   switch (shape) {
     case 'open':
     case 'wide':
-      return (
-        <>
-          <Shape d={PATHS[shape].irises} fill={palette.iris} />
-          <Shape d={PATHS[shape].pupils} fill={PUPIL_COLOR} />
-          <Shape d={PATHS[shape].highlights} fill={WHITE} />
-        </>
-      );
+      return [
+        { d: PATHS[shape].irises, fill: palette.iris },
+        { d: PATHS[shape].pupils, fill: PUPIL_COLOR },
+        { d: PATHS[shape].highlights, fill: WHITE },
+      ];
     case 'halfClosed':
-      return (
-        <>
-          <Shape d={PATHS[shape].irises} fill={palette.iris} />
-          <Shape d={PATHS[shape].pupils} fill={PUPIL_COLOR} />
-          <Shape d={PATHS[shape].eyelids} stroke={palette.eyelid} strokeWidth={2.6} />
-        </>
-      );
+      return [
+        { d: PATHS[shape].irises, fill: palette.iris },
+        { d: PATHS[shape].pupils, fill: PUPIL_COLOR },
+        { d: PATHS[shape].eyelids, stroke: palette.eyelid, strokeWidth: 2.6 },
+      ];
     case 'smiling':
     case 'closed':
-      return <Shape d={PATHS[shape].eyelids} stroke={palette.eyelid} strokeWidth={3.6} />;
+      return [{ d: PATHS[shape].eyelids, stroke: palette.eyelid, strokeWidth: 3.6 }];
   }
 }

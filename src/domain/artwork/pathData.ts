@@ -1,3 +1,17 @@
+import type { HexColor } from './colors';
+
+/** The attributes of one SVG path. */
+export interface ShapeData {
+  d: string;
+  fill?: HexColor;
+  fillOpacity?: number;
+  stroke?: HexColor;
+  strokeWidth?: number;
+  strokeOpacity?: number;
+  strokeDasharray?: string;
+  transform?: string;
+}
+
 // Shapes are built as path data because concatenated paths of one color render as one native node.
 
 export function createEllipsePath(cx: number, cy: number, rx: number, ry: number): string {
