@@ -50,6 +50,8 @@ function createPlatformProject(platform) {
 
 module.exports = {
   projects: [nodeProject, createPlatformProject('ios'), createPlatformProject('android')],
+  // The default leaves one core unused, which is half of a two-core machine.
+  maxWorkers: '100%',
   testTimeout: 120_000,
   // A worker otherwise grows past 1.5 GB, and cannot free that in the 500 ms that it has to exit.
   workerIdleMemoryLimit: '200MB',

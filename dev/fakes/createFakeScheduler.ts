@@ -141,7 +141,7 @@ export function createFakeScheduler(clock: Pick<Clock, 'getTime'>): FakeSchedule
     },
     listDelivered: () => [...state.delivered],
     async pressAction(id, actionId) {
-      const notification = state.delivered.findLast(delivered => delivered.id === id);
+      const notification = state.delivered.filter(delivered => delivered.id === id).at(-1);
       if (notification === undefined) {
         throw new Error(`Notification ${id} has not been delivered`);
       }
