@@ -1,3 +1,4 @@
+import { mapValues } from 'es-toolkit/object';
 import { deburr } from 'es-toolkit/string';
 import { weakMapMemoize } from 'reselect';
 import { MOOD_LABELS, TOY_LABELS } from '../constants/labels';
@@ -26,17 +27,26 @@ export function parseSearchWords(query: string): string[] {
     .filter(word => word !== '');
 }
 
+const NORMALIZED_LABELS = mapValues({ ...TOY_LABELS, ...MOOD_LABELS }, normalizeText);
+const ALL_LABELS_TEXT = Object.values(NORMALIZED_LABELS).join(' ');
+
 /** Returns one normalized line per session, so a single scan can exclude a whole month. */
-const buildSearchText = weakMapMemoize((sessions: readonly Session[]) =>
-  normalizeText(
-    sessions
-      .map(
-        ({ note, toy, mood }) =>
-          `${note.replaceAll('\n', ' ')} ${TOY_LABELS[toy]} ${MOOD_LABELS[mood]}`,
-      )
-      .join('\n'),
-  ),
+const buildNotesText = weakMapMemoize((sessions: readonly Session[]) =>
+  normalizeText(sessions.map(({ note }) => note.replaceAll('\n', ' ')).join('\n')),
 );
+
+function matchesAllWords(
+  { toy, mood }: Session,
+  normalizedNote: string,
+  words: readonly string[],
+): boolean {
+  return words.every(
+    word =>
+      normalizedNote.includes(word) ||
+      NORMALIZED_LABELS[toy].includes(word) ||
+      NORMALIZED_LABELS[mood].includes(word),
+  );
+}
 
 /** Returns the sessions whose note, toy label and mood label together contain all of `words`. */
 export function searchSessions(
@@ -46,11 +56,16 @@ export function searchSessions(
   if (words.length === 0) {
     return sessions;
   }
-  const containsAllWords = (text = '') => words.every(word => text.includes(word));
-  const searchText = buildSearchText(sessions);
-  if (!containsAllWords(searchText)) {
+  // A word that is in no label must be in the note, which excludes most months and sessions early.
+  const noteWords = words.filter(word => !ALL_LABELS_TEXT.includes(word));
+  const notesText = buildNotesText(sessions);
+  if (!noteWords.every(word => notesText.includes(word))) {
     return [];
   }
-  const lines = searchText.split('\n');
-  return sessions.filter((_, index) => containsAllWords(lines[index]));
+  const [firstNoteWord = ''] = noteWords;
+  const notes = notesText.split('\n');
+  return sessions.filter((session, index) => {
+    const note = notes[index] ?? '';
+    return note.includes(firstNoteWord) && matchesAllWords(session, note, words);
+  });
 }

@@ -1,8 +1,8 @@
 import { sumBy } from 'es-toolkit/math';
 import { weakMapMemoize } from 'reselect';
 import type { Session, SessionsByMonth } from '../types/session';
-import type { DateRange, LocalMonth } from '../types/time';
-import { getLocalMonth, joinDateAndTime } from '../utils/localDates';
+import type { DateRange, LocalDate, LocalMonth } from '../types/time';
+import { getLocalDate, getLocalMonth, joinDateAndTime } from '../utils/localDates';
 
 interface MonthEntry {
   month: LocalMonth;
@@ -17,8 +17,17 @@ export const listMonths = weakMapMemoize((sessionsByMonth: SessionsByMonth): Mon
     .sort((first, second) => (first.month > second.month ? -1 : 1)),
 );
 
+/** Joins the items of every month with `concat`, which copies many times faster than `flatMap`. */
+export function collectFromMonths<Item>(
+  sessionsByMonth: SessionsByMonth,
+  listItems: (sessions: readonly Session[]) => readonly Item[],
+): Item[] {
+  const itemLists = listMonths(sessionsByMonth).map(({ sessions }) => listItems(sessions));
+  return ([] as Item[]).concat(...itemLists);
+}
+
 export function listAllSessions(sessionsByMonth: SessionsByMonth): Session[] {
-  return listMonths(sessionsByMonth).flatMap(({ sessions }) => sessions);
+  return collectFromMonths(sessionsByMonth, sessions => sessions);
 }
 
 export const filterByCat = weakMapMemoize((sessions: readonly Session[], catId: string | null) =>
@@ -26,8 +35,26 @@ export const filterByCat = weakMapMemoize((sessions: readonly Session[], catId: 
 );
 
 export const listCatSessions = weakMapMemoize((sessionsByMonth: SessionsByMonth, catId: string) =>
-  listMonths(sessionsByMonth).flatMap(({ sessions }) => filterByCat(sessions, catId)),
+  collectFromMonths(sessionsByMonth, sessions => filterByCat(sessions, catId)),
 );
+
+/** Returns each cat's distinct days in `sessions`, which is sorted newest first. */
+export const groupPlayDatesByCat = weakMapMemoize((sessions: readonly Session[]) => {
+  const datesByCat = new Map<string, LocalDate[]>();
+  let date: LocalDate | undefined;
+  sessions.forEach(({ catId, localStartAt }) => {
+    if (date === undefined || localStartAt < date) {
+      date = getLocalDate(localStartAt);
+    }
+    const dates = datesByCat.get(catId);
+    if (dates === undefined) {
+      datesByCat.set(catId, [date]);
+    } else if (dates[dates.length - 1] !== date) {
+      dates.push(date);
+    }
+  });
+  return datesByCat;
+});
 
 export function listSessionsInRange(
   sessionsByMonth: SessionsByMonth,
@@ -58,12 +85,14 @@ export function findSession(
   return undefined;
 }
 
-export function findLatestSession(
-  sessionsByMonth: SessionsByMonth,
-  catId: string,
-): Session | undefined {
-  return findSession(sessionsByMonth, session => session.catId === catId);
-}
+export const findLatestSession = weakMapMemoize(
+  (sessionsByMonth: SessionsByMonth, catId: string) => {
+    const latestMonth = listMonths(sessionsByMonth).find(({ sessions }) =>
+      groupPlayDatesByCat(sessions).has(catId),
+    );
+    return latestMonth?.sessions.find(session => session.catId === catId);
+  },
+);
 
 /** Counts the sessions of `catId`, or of every cat when it is null. */
 export function countSessions(sessionsByMonth: SessionsByMonth, catId: string | null): number {

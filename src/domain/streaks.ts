@@ -1,29 +1,13 @@
 import { weakMapMemoize } from 'reselect';
-import type { Session, SessionsByMonth } from '../types/session';
+import type { SessionsByMonth } from '../types/session';
 import type { LocalDate } from '../types/time';
 import { findPartitionIndex } from '../utils/binarySearch';
-import { countDaysBetween, getLocalDate } from '../utils/localDates';
-import { listMonths } from './sessionQueries';
-
-const groupPlayDatesByCat = weakMapMemoize((sessions: readonly Session[]) => {
-  const datesByCat = new Map<string, LocalDate[]>();
-  for (const { catId, localStartAt } of sessions) {
-    const date = getLocalDate(localStartAt);
-    const dates = datesByCat.get(catId);
-    if (dates === undefined) {
-      datesByCat.set(catId, [date]);
-    } else if (dates[dates.length - 1] !== date) {
-      dates.push(date);
-    }
-  }
-  return datesByCat;
-});
+import { countDaysBetween } from '../utils/localDates';
+import { collectFromMonths, groupPlayDatesByCat } from './sessionQueries';
 
 /** Returns the distinct days on which `catId` played, newest first. */
 export const listPlayDates = weakMapMemoize((sessionsByMonth: SessionsByMonth, catId: string) =>
-  listMonths(sessionsByMonth).flatMap(
-    ({ sessions }) => groupPlayDatesByCat(sessions).get(catId) ?? [],
-  ),
+  collectFromMonths(sessionsByMonth, sessions => groupPlayDatesByCat(sessions).get(catId) ?? []),
 );
 
 /**

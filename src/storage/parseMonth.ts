@@ -1,8 +1,8 @@
 import { attempt } from 'es-toolkit/util';
 import { MOODS, TOYS, type Session } from '../types/session';
 
-const toys: readonly unknown[] = TOYS;
-const moods: readonly unknown[] = MOODS;
+const toys = new Set<unknown>(TOYS);
+const moods = new Set<unknown>(MOODS);
 
 /** A hand-written guard, because a schema library costs several times as much as parsing. */
 function isSession(value: Partial<Record<keyof Session, unknown>> | null): value is Session {
@@ -15,8 +15,8 @@ function isSession(value: Partial<Record<keyof Session, unknown>> | null): value
     typeof value.durationMin === 'number' &&
     typeof value.note === 'string' &&
     (value.photoUri === null || typeof value.photoUri === 'string') &&
-    toys.includes(value.toy) &&
-    moods.includes(value.mood)
+    toys.has(value.toy) &&
+    moods.has(value.mood)
   );
 }
 

@@ -1,4 +1,5 @@
 import { uniq } from 'es-toolkit/array';
+import { weakMapMemoize } from 'reselect';
 import { MINUTE_MS } from '../../constants/durations';
 import type { AppData } from '../../types/appData';
 import type { Playtime, ReminderType } from '../../types/reminder';
@@ -20,12 +21,18 @@ export interface PlanEntry {
   playtimes: PlaytimeGroup;
 }
 
+/** Memoized, because zone conversion is slow and a reminder shares its playtime with its nudge. */
+const formatPlaytime = weakMapMemoize(
+  ({ timeZone, is24Hour }: DeviceTime, playtimeAt: IsoDateTime) =>
+    formatTimeOfDay(getTimeOfDay(toLocalDateTime(playtimeAt, timeZone)), is24Hour),
+);
+
 function buildMessage(
   { type, fireAt, playtimes: [{ playtimeAt }] }: PlanEntry,
   catNames: string,
-  { timeZone, is24Hour }: DeviceTime,
+  deviceTime: DeviceTime,
 ) {
-  const time = formatTimeOfDay(getTimeOfDay(toLocalDateTime(playtimeAt, timeZone)), is24Hour);
+  const time = formatPlaytime(deviceTime, playtimeAt);
   switch (type) {
     case 'main':
       return { title: `Time to play with ${catNames}`, body: `It’s your ${time} playtime.` };

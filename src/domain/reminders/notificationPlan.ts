@@ -13,6 +13,8 @@ import { listPendingSnoozes } from './snoozes';
 
 /** The number of pending notifications that iOS keeps per app. */
 const MAX_PENDING_COUNT = 64;
+/** A reminder and its nudge. */
+const MAX_ENTRIES_PER_PLAYTIME = 2;
 
 const LAST_REMINDER_SUFFIX = ' Open Pouncebook to keep reminders coming.';
 
@@ -53,19 +55,24 @@ function findNudgeEntry(
 }
 
 /** Each nudge follows its reminder, so no prefix of the result has a nudge without its reminder. */
-function listSlotEntries(data: AppData, deviceTime: DeviceTime): PlanEntry[] {
-  const groupByInstant = (playtimes: readonly Playtime[]) =>
-    groupPlaytimes(data, playtimes, playtime => playtime.playtimeAt);
-  const upcomingPlaytimes = listUpcomingPlaytimes(
-    data,
-    deviceTime,
-    playtimes => groupByInstant(playtimes).length >= MAX_PENDING_COUNT,
-  );
-  return groupByInstant(upcomingPlaytimes).flatMap(playtimes => {
+function buildSlotEntries(
+  upcomingPlaytimes: readonly Playtime[],
+  data: AppData,
+  deviceTime: DeviceTime,
+): PlanEntry[] {
+  const groups = groupPlaytimes(data, upcomingPlaytimes, playtime => playtime.playtimeAt);
+  return groups.flatMap(playtimes => {
     const reminder: PlanEntry = { type: 'main', fireAt: playtimes[0].playtimeAt, playtimes };
     const nudge = findNudgeEntry(playtimes, data, deviceTime);
     return nudge ? [reminder, nudge] : [reminder];
   });
+}
+
+function listSlotEntries(data: AppData, deviceTime: DeviceTime): PlanEntry[] {
+  const fillsPlan = (playtimes: readonly Playtime[]) =>
+    playtimes.length * MAX_ENTRIES_PER_PLAYTIME >= MAX_PENDING_COUNT &&
+    buildSlotEntries(playtimes, data, deviceTime).length >= MAX_PENDING_COUNT;
+  return buildSlotEntries(listUpcomingPlaytimes(data, deviceTime, fillsPlan), data, deviceTime);
 }
 
 /** Returns the notifications that should be pending, nearest first. Snoozes always fit. */
