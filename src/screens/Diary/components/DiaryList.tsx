@@ -1,6 +1,6 @@
 import { useScrollToTop } from '@react-navigation/native';
 import { FlashList, type FlashListRef, type ListRenderItemInfo } from '@shopify/flash-list';
-import { useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useEffect, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ListHeading } from '../../../components/Section/ListHeading';
 import {
@@ -62,21 +62,24 @@ export function DiaryList({ catId, query, endDate, header, emptyState }: Props) 
     }
   }
 
-  function renderRow({ item: row }: ListRenderItemInfo<DiaryRow>) {
-    return isDay(row) ? (
-      <View style={styles.dayRow}>
-        <ListHeading
-          variant="cardTitle"
-          title={formatRelativeDate(row.date, today, formatLongDate)}
-          summary={formatMinutes(row.totalMin)}
-        />
-      </View>
-    ) : (
-      <View style={styles.sessionRow}>
-        <SessionCard session={row} />
-      </View>
-    );
-  }
+  // A new `renderItem` on each search keystroke would make FlashList render every mounted row.
+  const renderRow = useCallback(
+    ({ item: row }: ListRenderItemInfo<DiaryRow>) =>
+      isDay(row) ? (
+        <View style={styles.dayRow}>
+          <ListHeading
+            variant="cardTitle"
+            title={formatRelativeDate(row.date, today, formatLongDate)}
+            summary={formatMinutes(row.totalMin)}
+          />
+        </View>
+      ) : (
+        <View style={styles.sessionRow}>
+          <SessionCard session={row} />
+        </View>
+      ),
+    [styles, today],
+  );
 
   return (
     <FlashList
