@@ -8,7 +8,7 @@ type BackupStep =
   | { name: 'idle' }
   | { name: 'creating'; fraction: number }
   | { name: 'ready'; file: BackupFile }
-  /** `problem` is null if the cause is the phone, not the diary. */
+  /** `problem` is null unless the error is a `BackupError`. */
   | { name: 'failed'; problem: BackupProblem | null };
 
 export type BackupFlow = ReturnType<typeof useBackupFlow>;

@@ -8,9 +8,9 @@ export interface FormSubmission {
   /** Runs `save`, then `onSaved`. Ignored while a save is running and after one has succeeded. */
   submit<Result>(save: () => Promise<Result>, onSaved: (result: Result) => void): Promise<void>;
   /** True while the owner is being asked whether to leave without saving. */
-  isLeaveBlocked: boolean;
-  confirmLeave(): void;
-  cancelLeave(): void;
+  isNavigationBlocked: boolean;
+  confirmNavigation(): void;
+  cancelNavigation(): void;
 }
 
 /** Saves a form at most once, and blocks leaving its screen while `hasChanges` is true. */
@@ -49,13 +49,13 @@ export function useFormSubmission(hasChanges: boolean): FormSubmission {
         () => updateStatus('failed'),
       );
     },
-    isLeaveBlocked: blockedAction !== null,
-    confirmLeave() {
+    isNavigationBlocked: blockedAction !== null,
+    confirmNavigation() {
       setBlockedAction(null);
       if (blockedAction) {
         navigation.dispatch(blockedAction);
       }
     },
-    cancelLeave: () => setBlockedAction(null),
+    cancelNavigation: () => setBlockedAction(null),
   };
 }

@@ -12,7 +12,7 @@ type RestoreStep =
   | { name: 'idle' }
   | { name: 'checking' | 'restoring'; fraction: number }
   | { name: 'confirming'; extractedBackup: ExtractedBackup }
-  /** `problem` is null if the cause is the phone, not the file. */
+  /** `problem` is null unless the error is a `BackupError`. */
   | { name: 'failed'; problem: BackupProblem | null };
 
 export type RestoreFlow = ReturnType<typeof useRestoreFlow>;
@@ -59,7 +59,7 @@ export function useRestoreFlow(onRestored?: () => void) {
     setStep({ name: 'idle' });
     showSuccessToast('Your diary is restored');
     onRestored?.();
-    // A restore on a new phone skips the onboarding step that asks. On failure, Today offers it.
+    // A restore bypasses onboarding's permission step. If this prompt fails, Today shows a banner.
     if (!selectSettings(getState()).notificationsRequested) {
       await dispatch(promptForNotifications()).catch(noop);
     }

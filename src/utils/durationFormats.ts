@@ -13,7 +13,7 @@ function padTwoDigits(value: number): string {
   return String(value).padStart(2, '0');
 }
 
-/** "2d 3h", "1h 24m", "24m" or, in the last minute, "45s". Rounds up, as a wall clock suggests. */
+/** "2d 3h", "1h 24m", "24m" or, in the last minute, "45s". Partial minutes and seconds round up. */
 export function formatCountdown(remainingMs: number): string {
   if (remainingMs < MINUTE_MS) {
     return `${Math.max(0, Math.ceil(remainingMs / SECOND_MS))}s`;

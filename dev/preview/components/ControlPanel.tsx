@@ -21,13 +21,13 @@ function getCityName(timeZone: string): string {
   return timeZone.slice(timeZone.lastIndexOf('/') + 1).replaceAll('_', ' ');
 }
 
-interface ControlPanelProps {
+interface Props {
   api: PreviewApi;
   state: SimulatorState;
   scheduler: SchedulerState;
 }
 
-export function ControlPanel({ api, state, scheduler }: ControlPanelProps) {
+export function ControlPanel({ api, state, scheduler }: Props) {
   const { settings, localTime } = state;
   const [nextNotification] = scheduler.pending;
   const timePattern = settings.is24Hour ? 'ddd D MMM, HH:mm' : 'ddd D MMM, h:mm A';

@@ -19,13 +19,13 @@ function getActionTitle({ quickLogTitle }: ReminderNotification, actionId: Actio
   return { log: 'Log it', snooze: 'Snooze', quickLog: quickLogTitle }[actionId];
 }
 
-interface NotificationBannerProps {
+interface Props {
   notification: DeliveredNotification;
   onAction(actionId: ActionId): void;
   onDismiss(): void;
 }
 
-export function NotificationBanner({ notification, onAction, onDismiss }: NotificationBannerProps) {
+export function NotificationBanner({ notification, onAction, onDismiss }: Props) {
   return (
     <section className="banner" aria-label="Notification">
       <audio src={SOUND_URLS[notification.sound]} autoPlay />

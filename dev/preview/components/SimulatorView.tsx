@@ -10,13 +10,13 @@ import { SystemBars } from './SystemBars';
 
 const MAX_BANNER_COUNT = 2;
 
-interface SimulatorViewProps {
+interface Props {
   simulator: Simulator;
   api: PreviewApi;
 }
 
 /** Everything on the page except the app: the phone's system UI and the control panel. */
-export function SimulatorView({ simulator, api }: SimulatorViewProps) {
+export function SimulatorView({ simulator, api }: Props) {
   const { notifications } = simulator.fakes;
   const state = useSyncExternalStore(simulator.onChange, simulator.getState);
   const scheduler = useSyncExternalStore(notifications.onChange, notifications.getState);

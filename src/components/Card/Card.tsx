@@ -9,12 +9,12 @@ interface Props extends Pick<
   /** Makes the whole card a button. */
   onPress?(): void;
   /** Reduces the vertical padding for children that are list rows. */
-  holdsRows?: boolean;
+  hasListRows?: boolean;
 }
 
-export function Card({ onPress, holdsRows = false, style, ...viewProps }: Props) {
+export function Card({ onPress, hasListRows = false, style, ...viewProps }: Props) {
   const styles = useStyles();
-  const cardStyle = [styles.card, holdsRows && styles.rowGroup, style];
+  const cardStyle = [styles.card, hasListRows && styles.rowGroup, style];
   return onPress ? (
     <Touchable {...viewProps} onPress={onPress} style={cardStyle} />
   ) : (

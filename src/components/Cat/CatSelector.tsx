@@ -10,7 +10,7 @@ interface Props {
   onChange(catIds: string[]): void;
 }
 
-/** Chips that select who plays. They wrap, so no selected cat is out of sight. */
+/** The chips wrap instead of scrolling, so every selected cat is visible. */
 export function CatSelector({ cats, selectedCatIds, allowsMultiple, onChange }: Props) {
   return (
     <Row wraps gap={8}>

@@ -8,12 +8,12 @@ interface Props {
   cats: readonly Cat[];
   /** Null selects "All". */
   selectedCatId: string | null;
-  offersAll?: boolean;
+  hasAllOption?: boolean;
   onSelect(catId: string | null): void;
 }
 
 /** A row of chips that selects one cat. It scrolls to the edges of the page. */
-export function CatSwitcher({ cats, selectedCatId, offersAll = true, onSelect }: Props) {
+export function CatSwitcher({ cats, selectedCatId, hasAllOption = true, onSelect }: Props) {
   const styles = useStyles();
   return (
     <View role="radiogroup" aria-label="Cat" style={styles.switcher}>
@@ -23,7 +23,7 @@ export function CatSwitcher({ cats, selectedCatId, offersAll = true, onSelect }:
         keyboardShouldPersistTaps="handled"
         showsHorizontalScrollIndicator={false}
       >
-        {offersAll && (
+        {hasAllOption && (
           <Chip
             label="All"
             isSelected={selectedCatId === null}

@@ -8,7 +8,7 @@ import { useStyles } from './Dialog.styles';
 interface Props {
   /** The accessible name. */
   title: string;
-  /** Called for a press on the backdrop, Android's back button and VoiceOver's escape gesture. */
+  /** Called for a backdrop press, a reminder press, Android's back button and VoiceOver's escape. */
   onClose(): void;
   style: StyleProp<ViewStyle>;
   children: ReactNode;

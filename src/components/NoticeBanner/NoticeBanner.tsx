@@ -15,7 +15,7 @@ const MIN_TEXT_WIDTH = 140;
 export const BANNER_ARTWORK_SIZE = 76;
 
 interface Props {
-  /** A line icon, or a drawing in its place. */
+  /** Pass either `icon` or `artwork`. */
   icon?: LucideIcon;
   artwork?: ReactNode;
   title: string;

@@ -42,14 +42,14 @@ export function FormPage({
   return (
     <>
       <Page {...pageProps} footer={footer} />
-      {submission.isLeaveBlocked && (
+      {submission.isNavigationBlocked && (
         <ConfirmationDialog
           title="Discard your changes?"
           message="What you entered here hasn’t been saved."
           confirmLabel="Discard"
           cancelLabel="Keep editing"
-          onConfirm={submission.confirmLeave}
-          onClose={submission.cancelLeave}
+          onConfirm={submission.confirmNavigation}
+          onClose={submission.cancelNavigation}
         />
       )}
     </>

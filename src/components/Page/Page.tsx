@@ -16,10 +16,10 @@ export interface PageProps {
 export function Page({ header, footer, children }: PageProps) {
   const styles = useStyles();
   const insets = usePageInsets();
-  const { scrollViewRef, contentRef, scrollViewProps, revealField } = useFocusedFieldScrolling();
+  const { scrollViewRef, contentRef, scrollViewProps, scrollToField } = useFocusedFieldScrolling();
   const bottomPadding = { paddingBottom: insets.bottom };
   return (
-    // An open keyboard covers the bottom inset, so the offset takes most of that padding back.
+    // An open keyboard covers the bottom inset, so the offset cancels most of that padding.
     <KeyboardAvoidingView
       behavior="padding"
       keyboardVerticalOffset={8 - insets.bottom}
@@ -33,7 +33,7 @@ export function Page({ header, footer, children }: PageProps) {
         keyboardShouldPersistTaps="handled"
       >
         <View ref={contentRef} style={[styles.content, !footer && bottomPadding]}>
-          <FieldFocusContext value={revealField}>{children}</FieldFocusContext>
+          <FieldFocusContext value={scrollToField}>{children}</FieldFocusContext>
         </View>
       </ScrollView>
       {footer && <View style={[styles.footer, bottomPadding]}>{footer}</View>}

@@ -10,7 +10,7 @@ export function useFocusedFieldScrolling() {
   const fieldRef = useRef<View>(null);
   const viewportRef = useRef({ offsetY: 0, height: 0 });
 
-  const revealField = useCallback((field: View | null) => {
+  const scrollToField = useCallback((field: View | null) => {
     fieldRef.current = field;
     if (field === null || contentRef.current === null) {
       return;
@@ -30,9 +30,9 @@ export function useFocusedFieldScrolling() {
     },
     onLayout({ nativeEvent }) {
       viewportRef.current.height = nativeEvent.layout.height;
-      revealField(fieldRef.current);
+      scrollToField(fieldRef.current);
     },
   };
 
-  return { scrollViewRef, contentRef, scrollViewProps, revealField };
+  return { scrollViewRef, contentRef, scrollViewProps, scrollToField };
 }

@@ -36,7 +36,7 @@ interface Props {
 /** Stays open under the system picker, because iOS cannot present one from a closing modal. */
 export function PhotoSheet({ hasPhoto, onChange, onClose }: Props) {
   const services = useServices();
-  const isPicking = useRef(false);
+  const isPickingRef = useRef(false);
   const [failure, setFailure] = useState<keyof typeof FAILURE_NOTICES>();
   useAnnouncement(failure && FAILURE_NOTICES[failure].title);
 
@@ -46,12 +46,12 @@ export function PhotoSheet({ hasPhoto, onChange, onClose }: Props) {
   }
 
   async function pickFromSource(source: ImageSource) {
-    if (isPicking.current) {
+    if (isPickingRef.current) {
       return;
     }
-    isPicking.current = true;
+    isPickingRef.current = true;
     const result = await pickPhoto(services, source).catch(() => ({ status: 'failed' as const }));
-    isPicking.current = false;
+    isPickingRef.current = false;
     if (result.status === 'picked') {
       applyPhoto({ kind: 'temporary', path: result.path });
     } else {
@@ -72,7 +72,7 @@ export function PhotoSheet({ hasPhoto, onChange, onClose }: Props) {
           action={failure === 'denied' ? settingsAction : undefined}
         />
       )}
-      <Card holdsRows>
+      <Card hasListRows>
         <LinkRow icon={CameraIcon} title="Take a photo" onPress={() => pickFromSource('camera')} />
         <LinkRow
           icon={ImagesIcon}

@@ -18,13 +18,13 @@ export function DateTimeDialog({
   value,
   onChange,
   onClose,
-  ...limits
+  ...inputOptions
 }: DateTimeDialogProps & { onClose(): void }) {
   const { DateTimeInput, device } = useServices();
   const { colors, colorScheme } = useAppTheme();
   const [draftValue, setDraftValue] = useState(value);
   const inputProps = {
-    ...limits,
+    ...inputOptions,
     value: draftValue,
     accessibilityLabel: label,
     accentColor: colors.action,

@@ -3,7 +3,7 @@ import { Touchable, type TouchableProps } from '../Touchable/Touchable';
 import { DateTimeDialog, type DateTimeDialogProps } from './DateTimeDialog';
 
 interface Props extends DateTimeDialogProps, Pick<TouchableProps, 'style'> {
-  /** The value as the owner reads it, for the accessible name. */
+  /** The formatted `value`, for the accessible name. */
   valueText: string;
   /** The field as it looks while closed. */
   children: ReactNode;

@@ -39,7 +39,7 @@ function WheelField<Value extends string | number>({ children, ...pickerProps }:
   );
 }
 
-/** Android's picker opens its own dialog, so it lies invisibly over the field and takes the press. */
+/** Android's picker opens its own dialog, so it is a transparent overlay that handles the press. */
 function DropdownField<Value extends string | number>({ children, ...pickerProps }: Props<Value>) {
   const styles = useStyles();
   const [isPressed, setIsPressed] = useState(false);

@@ -16,7 +16,6 @@ import { useStyles } from './BackupSummary.styles';
 
 const MAX_FACE_COUNT = 4;
 
-/** Shows what a backup holds and what it lacks. */
 export function BackupSummary({ contents }: { contents: BackupContents }) {
   const styles = useStyles();
   const today = useStoreSelector(selectToday);

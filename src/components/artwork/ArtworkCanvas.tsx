@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { Svg } from 'react-native-svg';
 import { styles } from './ArtworkCanvas.styles';
 
-interface ArtworkCanvasProps {
+interface Props {
   /** Rendered width and height. */
   size: number;
   /** Width and height of the coordinate system that `children` use. */
@@ -16,7 +16,7 @@ interface ArtworkCanvasProps {
  * A square SVG that screen readers skip. `aria-hidden` is on a View because Svg does not map it to
  * the native accessibility props.
  */
-export function ArtworkCanvas({ size, viewBoxSize, opacity, children }: ArtworkCanvasProps) {
+export function ArtworkCanvas({ size, viewBoxSize, opacity, children }: Props) {
   return (
     <View aria-hidden style={[styles.container, { width: size, height: size }]}>
       <Svg

@@ -9,18 +9,14 @@ import { Shape } from './Shape';
 
 const BACKGROUND_PATH = createCirclePath(70, 70, 70);
 
-interface CatFaceProps {
+interface Props {
   coat: Coat;
   expression?: Expression;
   size: number;
 }
 
 /** The round avatar: a cat's head on its coat's background color. */
-export const CatFace = memo(function CatFaceArtwork({
-  coat,
-  expression = 'neutral',
-  size,
-}: CatFaceProps) {
+export const CatFace = memo(function CatFaceArtwork({ coat, expression = 'neutral', size }: Props) {
   const palette = COAT_PALETTES[coat];
 
   return (

@@ -6,7 +6,7 @@ import { ArtworkCanvas } from './ArtworkCanvas';
 import { Body } from './layers/Body';
 import { Head } from './layers/Head';
 
-interface SittingCatProps {
+interface Props {
   coat: Coat;
   expression?: Expression;
   size: number;
@@ -19,7 +19,7 @@ export const SittingCat = memo(function SittingCatArtwork({
   expression = 'neutral',
   size,
   isBlinking = false,
-}: SittingCatProps) {
+}: Props) {
   const palette = COAT_PALETTES[coat];
 
   return (

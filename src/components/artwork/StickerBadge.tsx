@@ -8,7 +8,7 @@ import { STICKER_FOREGROUNDS } from './layers/stickerForegrounds';
 /** Blends a locked sticker with the card behind it, so one rendering suits both color schemes. */
 const LOCKED_OPACITY = 0.45;
 
-interface StickerBadgeProps {
+interface Props {
   stickerKey: StickerKey;
   size: number;
   isLocked?: boolean;
@@ -18,7 +18,7 @@ export const StickerBadge = memo(function StickerBadgeArtwork({
   stickerKey,
   size,
   isLocked = false,
-}: StickerBadgeProps) {
+}: Props) {
   const StickerForeground = STICKER_FOREGROUNDS[stickerKey];
 
   return (

@@ -10,12 +10,12 @@ const TOY_LAYERS: Record<Toy, ComponentType> = {
   ball: Ball,
 };
 
-interface ToyIconProps {
+interface Props {
   toy: Toy;
   size: number;
 }
 
-export const ToyIcon = memo(function ToyIconArtwork({ toy, size }: ToyIconProps) {
+export const ToyIcon = memo(function ToyIconArtwork({ toy, size }: Props) {
   const ToyLayer = TOY_LAYERS[toy];
 
   return (

@@ -40,7 +40,7 @@ function renderPhoto(photoUri: string | null, className: string, thumbnails: Thu
   return base64 ? `<img class="${className}" alt="" src="data:image/jpeg;base64,${base64}">` : '';
 }
 
-/** An only cat has no caption, which would repeat the title and the totals. */
+/** A single cat has no caption, which would repeat the title and the totals. */
 function renderCoverCat(cat: Cat, { journal, thumbnails }: RenderContext): string {
   const sessionCount = filterByCat(journal.sessions, cat.id).length;
   const caption = `<b>${escapeHtml(cat.name)}</b> ${formatCount(sessionCount, 'session')}`;

@@ -18,7 +18,7 @@ const MAX_ENTRIES_PER_PLAYTIME = 2;
 
 const LAST_REMINDER_SUFFIX = ' Open Pouncebook to keep reminders coming.';
 
-/** Groups `playtimes` by `getKey` if reminders are combined, and otherwise leaves each alone. */
+/** Groups `playtimes` by `getKey` if reminders are combined, and otherwise returns groups of one. */
 function groupPlaytimes<Item extends Playtime>(
   data: AppData,
   playtimes: readonly Item[],

@@ -32,9 +32,9 @@ export function getResumeDate({ pausedUntil }: Settings, today: LocalDate): Loca
  * A session answers a playtime of its cat if it starts no more than an hour before it, unless it was
  * logged from the reminder of another slot.
  */
-export function isAnsweredBy(playtime: Playtime, sessions: readonly PlayStart[]): boolean {
+export function isAnsweredBy(playtime: Playtime, playStarts: readonly PlayStart[]): boolean {
   const earliestStart = Date.parse(playtime.playtimeAt) - HOUR_MS;
-  return sessions.some(
+  return playStarts.some(
     ({ catId, fromReminderSlotId, startAt }) =>
       catId === playtime.catId &&
       (fromReminderSlotId === null || fromReminderSlotId === playtime.slotId) &&
@@ -43,9 +43,9 @@ export function isAnsweredBy(playtime: Playtime, sessions: readonly PlayStart[])
 }
 
 /** A session that starts after `playtime` does not skip it: a wrong clock can date one days ahead. */
-function isSkippedBy(playtime: Playtime, sessions: readonly PlayStart[]): boolean {
-  const earlierSessions = sessions.filter(({ startAt }) => startAt <= playtime.playtimeAt);
-  return isAnsweredBy(playtime, earlierSessions);
+function isSkippedBy(playtime: Playtime, playStarts: readonly PlayStart[]): boolean {
+  const earlierStarts = playStarts.filter(({ startAt }) => startAt <= playtime.playtimeAt);
+  return isAnsweredBy(playtime, earlierStarts);
 }
 
 /** The margin of two days covers sessions whose local date belongs to another time zone. */
@@ -88,12 +88,12 @@ export function listPlaytimesOn(data: AppData, date: LocalDate, timeZone: string
 
 /**
  * Returns the playtimes that get a reminder, earliest first, for 14 days from now or from the end of
- * a pause. Stops after the first day on which `hasEnough` returns true for the result so far.
+ * a pause. Stops after the first day on which `shouldStop` returns true for the result so far.
  */
 export function listUpcomingPlaytimes(
   data: AppData,
   { now, today, timeZone }: DeviceTime,
-  hasEnough: (playtimes: readonly Playtime[]) => boolean,
+  shouldStop: (playtimes: readonly Playtime[]) => boolean,
 ): Playtime[] {
   const resumeDate = getResumeDate(data.settings, today);
   const startDate = resumeDate ?? today;
@@ -110,7 +110,7 @@ export function listUpcomingPlaytimes(
         .filter(({ playtimeAt }) => playtimeAt > startAt && playtimeAt <= endAt)
         .filter(playtime => !isSkippedBy(playtime, playStarts)),
     );
-    if (hasEnough(playtimes)) {
+    if (shouldStop(playtimes)) {
       break;
     }
   }

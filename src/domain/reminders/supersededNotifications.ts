@@ -1,6 +1,6 @@
 import type { ReminderNotification } from '../../types/services/notifications';
 
-/** Returns those of `displayed` whose every slot has a later notification, such as a used nudge. */
+/** Returns those of `displayed` whose every slot has a later notification in `displayed`. */
 export function listSupersededNotifications(
   displayed: readonly ReminderNotification[],
 ): ReminderNotification[] {

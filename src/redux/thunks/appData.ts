@@ -18,7 +18,7 @@ export const loadData = createCommand(async ({ services, getState, dispatch }) =
   }
 });
 
-/** Deletes what an earlier process left behind. Photos are kept unless every record was read. */
+/** Deletes temporary files and, if every record was read, unreferenced photos. */
 export const deleteOrphanedFiles = createCommand(async ({ services, getState }) => {
   const { files, storage } = services;
   await discardPaths(files, [files.temporaryDirectory]);

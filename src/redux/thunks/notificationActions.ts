@@ -58,14 +58,14 @@ const saveSnoozes = createCommand((context, notification: ReminderNotification) 
 
 /** Rejects if the snooze is not saved, or if the rebuild that follows fails to schedule it. */
 function snoozeReminder(notification: ReminderNotification): Thunk {
-  const isItsSnooze = ({ type, playtimeAt }: ReminderNotification) =>
+  const isMatchingSnooze = ({ type, playtimeAt }: ReminderNotification) =>
     type === 'snooze' && playtimeAt === notification.playtimeAt;
 
   return async (dispatch, getState, { services: { notifications } }) => {
     await dispatch(saveSnoozes(notification));
     await dispatch(waitForCommands());
     const hasFailed = selectHasSchedulingFailed(getState());
-    if (hasFailed && !(await notifications.listPending()).some(isItsSnooze)) {
+    if (hasFailed && !(await notifications.listPending()).some(isMatchingSnooze)) {
       throw new Error(`The snooze of notification ${notification.id} is not pending`);
     }
   };
@@ -131,7 +131,7 @@ export function handleNotificationAction({ actionId, notification }: Notificatio
         sound: notification.sound,
         ...failureMessage,
       };
-      // If the report fails too, no channel to the owner is left.
+      // A failure to display the report is ignored, because the action handler must not reject.
       await services.notifications.displayNotification(report).catch(noop);
     }
   };

@@ -65,7 +65,7 @@ export function CatProfileScreen({ route, navigation }: StackScreenProps<'CatPro
       )}
       <ProfileSummary cat={cat} />
       {!cat.archived && (
-        <Card holdsRows>
+        <Card hasListRows>
           <LinkRow
             icon={BellRingIcon}
             title="Playtime schedule"

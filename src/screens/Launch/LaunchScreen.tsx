@@ -3,7 +3,7 @@ import { Mascot } from '../../components/Cat/Mascot';
 import { useAppTheme } from '../../hooks/useAppTheme';
 import { useStyles } from './LaunchScreen.styles';
 
-/** Lies under the native launch screen until the stored data has loaded. */
+/** Rendered behind the native launch screen until the stored data has loaded. */
 export function LaunchScreen() {
   const styles = useStyles();
   const { colors } = useAppTheme();

@@ -44,7 +44,7 @@ export function SessionDetailScreen({ route, navigation }: StackScreenProps<'Ses
     return null;
   }
 
-  async function deleteAndClose() {
+  async function confirmDeletion() {
     setIsConfirmingDelete(false);
     if (
       await runCommand(deleteSession(sessionId), 'Couldn’t delete that session. Please try again.')
@@ -107,7 +107,7 @@ export function SessionDetailScreen({ route, navigation }: StackScreenProps<'Ses
           title="Delete this session?"
           message={`It will be removed from ${cat.name}’s diary and stats, along with any note and photo.`}
           confirmLabel="Delete"
-          onConfirm={deleteAndClose}
+          onConfirm={confirmDeletion}
           onClose={() => setIsConfirmingDelete(false)}
         />
       )}

@@ -30,7 +30,7 @@ export function LogSessionScreen({
   const cats = useStoreSelector(selectActiveCats);
   const timerResult = prefill?.timerResult;
   // Read once, so that neither the clock nor a save changes the open form.
-  const [initial] = useState(() => {
+  const [initialState] = useState(() => {
     const state = store.getState();
     const { now, timeZone } = selectDeviceTime(state);
     return {
@@ -40,11 +40,11 @@ export function LogSessionScreen({
     };
   });
 
-  function getDefaultValues(catIds = initial.catIds): SessionFormValues {
+  function getDefaultValues(catIds = initialState.catIds): SessionFormValues {
     return {
       catIds,
-      ...initial.start,
-      ...buildDefaultValues(initial.sessionsByMonth, catIds[0], timerResult),
+      ...initialState.start,
+      ...buildDefaultValues(initialState.sessionsByMonth, catIds[0], timerResult),
     };
   }
 

@@ -22,12 +22,12 @@ function layOutWeek(durations) {
 
 describe('layOutBars', () => {
   it('has an axis and no bars in a week without play', () => {
-    expect(layOutWeek([])).toEqual({ bars: [], axisMaxMin: 10 });
+    expect(layOutWeek([])).toEqual({ bars: [], axisMaxMinutes: 10 });
   });
 
   it('scales the bars to an axis that ends on a multiple of 10', () => {
     expect(layOutWeek([35, 10])).toMatchObject({
-      axisMaxMin: 40,
+      axisMaxMinutes: 40,
       bars: [{ height: 105 }, { height: 30 }],
     });
   });

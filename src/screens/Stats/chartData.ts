@@ -8,7 +8,7 @@ const MAX_GROUPED_CAT_COUNT = 3;
 const MAX_BAR_WIDTH = 22;
 const BAR_GAP = 2;
 /** The share of a day's column that its bars may fill. */
-const COLUMN_FILL = 0.8;
+const COLUMN_FILL_FRACTION = 0.8;
 
 interface Bar {
   key: string;
@@ -37,38 +37,41 @@ export function layOutBars(
   days: readonly DayStats[],
   cats: readonly Cat[],
   size: { width: number; height: number },
-): { bars: Bar[]; axisMaxMin: number } {
+): { bars: Bar[]; axisMaxMinutes: number } {
   const isStacked = cats.length > MAX_GROUPED_CAT_COUNT;
   const barMinutes = days.flatMap(day =>
     isStacked ? day.totalMin : Object.values(day.minutesByCat),
   );
-  const axisMaxMin = Math.ceil(Math.max(10, ...barMinutes) / 10) * 10;
+  const axisMaxMinutes = Math.ceil(Math.max(10, ...barMinutes) / 10) * 10;
   const columnWidth = size.width / days.length;
-  const laneCount = isStacked ? 1 : cats.length;
-  const laneWidth = Math.min(MAX_BAR_WIDTH + BAR_GAP, (columnWidth * COLUMN_FILL) / laneCount);
+  const barsPerDay = isStacked ? 1 : cats.length;
+  const barStep = Math.min(
+    MAX_BAR_WIDTH + BAR_GAP,
+    (columnWidth * COLUMN_FILL_FRACTION) / barsPerDay,
+  );
 
   const bars: Bar[] = [];
   days.forEach((day, dayIndex) => {
-    let x = dayIndex * columnWidth + (columnWidth - laneCount * laneWidth + BAR_GAP) / 2;
+    let x = dayIndex * columnWidth + (columnWidth - barsPerDay * barStep + BAR_GAP) / 2;
     let baseline = size.height;
     for (const cat of cats) {
-      const height = ((day.minutesByCat[cat.id] ?? 0) / axisMaxMin) * size.height;
+      const height = ((day.minutesByCat[cat.id] ?? 0) / axisMaxMinutes) * size.height;
       if (height > 0) {
         bars.push({
           key: `${day.date} ${cat.id}`,
           color: getChartColor(cat),
           x,
           y: baseline - height,
-          width: laneWidth - BAR_GAP,
+          width: barStep - BAR_GAP,
           height,
         });
       }
       if (isStacked) {
         baseline -= height;
       } else {
-        x += laneWidth;
+        x += barStep;
       }
     }
   });
-  return { bars, axisMaxMin };
+  return { bars, axisMaxMinutes };
 }

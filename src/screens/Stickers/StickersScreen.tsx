@@ -35,7 +35,7 @@ export function StickersScreen() {
           <CatSwitcher
             cats={cats}
             selectedCatId={catId}
-            offersAll={false}
+            hasAllOption={false}
             onSelect={setSelectedCatId}
           />
           <Columns minColumnWidth={minCardWidth} gap={12}>

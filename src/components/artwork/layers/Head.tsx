@@ -6,7 +6,7 @@ import type { ShapeData } from '../../../domain/artwork/pathData';
 import { ClippedGroup } from '../ClippedGroup';
 import { Shape } from '../Shape';
 
-interface HeadProps {
+interface Props {
   palette: CoatPalette;
   expression: Expression;
   isBlinking?: boolean;
@@ -17,7 +17,7 @@ interface HeadProps {
 // An index key lets a recycled diary row reuse its native paths for another cat.
 const renderShape = (shape: ShapeData, index: number) => <Shape key={index} {...shape} />;
 
-export function Head({ palette, expression, isBlinking, transform }: HeadProps) {
+export function Head({ palette, expression, isBlinking, transform }: Props) {
   const { outline, markings, features } = buildHeadShapes(palette, expression, isBlinking);
   return (
     <G transform={transform}>

@@ -25,13 +25,13 @@ const BACKGROUNDS: Record<StickerKey, { color: HexColor; path: string }> = {
   },
 };
 
-interface StickerBackgroundProps {
+interface Props {
   stickerKey: StickerKey;
   /** The shadow makes the white border visible on a white card. */
   hasShadow: boolean;
 }
 
-export function StickerBackground({ stickerKey, hasShadow }: StickerBackgroundProps) {
+export function StickerBackground({ stickerKey, hasShadow }: Props) {
   const { color, path } = BACKGROUNDS[stickerKey];
 
   return (

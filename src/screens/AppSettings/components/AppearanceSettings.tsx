@@ -19,7 +19,7 @@ export function AppearanceSettings() {
   const { settings, saveSettings } = useSettings();
   return (
     <Section label="Appearance">
-      <Card holdsRows>
+      <Card hasListRows>
         <PickerRow
           icon={SunMoonIcon}
           label="Theme"

@@ -43,7 +43,7 @@ export function DataSettings() {
 
   return (
     <Section label="Your data">
-      <Card holdsRows>
+      <Card hasListRows>
         <LinkRow
           icon={FileTextIcon}
           title="Export journal as PDF"

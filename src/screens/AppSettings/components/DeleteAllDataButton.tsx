@@ -11,7 +11,7 @@ export function DeleteAllDataButton() {
   const runCommand = useCommandRunner();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  async function deleteAndRestart() {
+  async function confirmDeletion() {
     setIsConfirming(false);
     if (await runCommand(deleteAllData(), 'Couldn’t delete your data. Please try again.')) {
       navigation.reset({ routes: [{ name: 'Welcome' }] });
@@ -31,7 +31,7 @@ export function DeleteAllDataButton() {
           title="Delete all data?"
           message="Every cat, session, photo, sticker and reminder on this phone will be erased. It can’t be undone."
           confirmLabel="Delete everything"
-          onConfirm={deleteAndRestart}
+          onConfirm={confirmDeletion}
           onClose={() => setIsConfirming(false)}
         />
       )}

@@ -21,7 +21,7 @@ export function ReminderSettings() {
   const { problemCount } = useReminderHealth();
   return (
     <Section label="Reminders">
-      <Card holdsRows>
+      <Card hasListRows>
         <QuietHoursRows />
         <PickerRow
           icon={AlarmClockIcon}

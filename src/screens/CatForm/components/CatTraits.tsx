@@ -43,7 +43,7 @@ export function CatTraits({
   onChange(changes: Partial<CatInput>): void;
 }) {
   return (
-    <Card holdsRows>
+    <Card hasListRows>
       <TraitPicker
         label="Coat"
         options={COATS}

@@ -26,7 +26,7 @@ export function DeleteCatButton({ cat, onArchive, onDelete }: Props) {
   const photoCount = listPhotoUris([cat, ...sessionsWithPhoto]).length;
   const lossMessage = `This erases ${formatCount(sessionCount, 'session')}, ${formatCount(photoCount, 'photo')} and all of ${cat.name}’s reminders and stickers. It can’t be undone.`;
 
-  function closeAndRun(action: () => void) {
+  function confirmAction(action: () => void) {
     setIsConfirming(false);
     action();
   }
@@ -48,7 +48,7 @@ export function DeleteCatButton({ cat, onArchive, onDelete }: Props) {
               : lossMessage
           }
           confirmLabel="Delete"
-          onConfirm={() => closeAndRun(onDelete)}
+          onConfirm={() => confirmAction(onDelete)}
           onClose={() => setIsConfirming(false)}
         >
           {canArchive && (
@@ -56,7 +56,7 @@ export function DeleteCatButton({ cat, onArchive, onDelete }: Props) {
               label="Archive instead"
               icon={ArchiveIcon}
               variant="tinted"
-              onPress={() => closeAndRun(onArchive)}
+              onPress={() => confirmAction(onArchive)}
             />
           )}
         </ConfirmationDialog>

@@ -2,7 +2,7 @@ import { RADII } from '../../../constants/theme';
 import { createStylesHook } from '../../../hooks/createStylesHook';
 
 export const useStyles = createStylesHook(({ colors }) => ({
-  band: { borderRadius: RADII.hero, backgroundColor: colors.tint },
+  container: { borderRadius: RADII.hero, backgroundColor: colors.tint },
   toys: { height: 88, paddingHorizontal: 22 },
   card: { borderRadius: RADII.hero },
   avatar: {

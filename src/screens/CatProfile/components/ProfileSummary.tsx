@@ -17,17 +17,17 @@ import { useStyles } from './ProfileSummary.styles';
 
 export function ProfileSummary({ cat }: { cat: Cat }) {
   const styles = useStyles();
-  const today = useStoreSelector(state => selectTodaySummary(state, cat.id));
-  const lifetime = useStoreSelector(state => selectLifetimeSummary(state, cat.id));
+  const todaySummary = useStoreSelector(state => selectTodaySummary(state, cat.id));
+  const lifetimeSummary = useStoreSelector(state => selectLifetimeSummary(state, cat.id));
   const tiles = [
-    { label: 'Current streak', value: formatCount(today.streak, 'day') },
-    { label: 'Best streak', value: formatCount(lifetime.bestStreak, 'day') },
-    { label: 'Lifetime play', value: formatMinutes(lifetime.totalMin) },
-    { label: 'Sessions', value: formatNumber(lifetime.sessionCount) },
+    { label: 'Current streak', value: formatCount(todaySummary.streak, 'day') },
+    { label: 'Best streak', value: formatCount(lifetimeSummary.bestStreak, 'day') },
+    { label: 'Lifetime play', value: formatMinutes(lifetimeSummary.totalMin) },
+    { label: 'Sessions', value: formatNumber(lifetimeSummary.sessionCount) },
   ];
 
   return (
-    <View style={styles.band}>
+    <View style={styles.container}>
       <Row isSpread style={styles.toys}>
         <ToyIcon toy="wand" size={52} />
         <ToyIcon toy="ball" size={44} />
@@ -35,7 +35,7 @@ export function ProfileSummary({ cat }: { cat: Cat }) {
       <Card style={styles.card}>
         <View style={styles.avatar}>
           <ProgressRing
-            fraction={calculateGoalProgress(today.totalMin, cat.dailyGoalMin).fraction}
+            fraction={calculateGoalProgress(todaySummary.totalMin, cat.dailyGoalMin).fraction}
             size={124}
             strokeWidth={6}
           >
@@ -56,7 +56,7 @@ export function ProfileSummary({ cat }: { cat: Cat }) {
           </ThemedText>
           {!cat.archived && (
             <ThemedText variant="detailStrong" color="action" isCentered>
-              {today.totalMin} of {formatMinutes(cat.dailyGoalMin)} today
+              {todaySummary.totalMin} of {formatMinutes(cat.dailyGoalMin)} today
             </ThemedText>
           )}
         </View>

@@ -16,7 +16,7 @@ interface Props {
 export function NudgeCard({ prefs, onChange }: Props) {
   const styles = useStyles();
   return (
-    <Card holdsRows>
+    <Card hasListRows>
       <SwitchRow
         icon={HourglassIcon}
         title="Early nudge"

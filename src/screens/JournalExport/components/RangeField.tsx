@@ -45,7 +45,7 @@ export function RangeField({ selection, range, onChange }: Props) {
           />
         ))}
       </Columns>
-      <Card holdsRows>
+      <Card hasListRows>
         <DateTimeRow
           icon={CalendarIcon}
           label="From"

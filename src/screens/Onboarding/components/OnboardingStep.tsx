@@ -14,7 +14,7 @@ import { IllustrationCanvas } from './IllustrationCanvas';
 import { useStyles } from './OnboardingStep.styles';
 
 /** A third step exists only on Android phones that need the exact-alarm setting. */
-const USUAL_STEP_COUNT = 2;
+const MIN_STEP_COUNT = 2;
 
 interface Props {
   stepNumber: number;
@@ -29,7 +29,7 @@ export function OnboardingStep({ stepNumber, illustration, title, points, childr
   const styles = useStyles();
   const isSmallScreen = useIsSmallScreen();
   const finishOnboarding = useFinishOnboarding();
-  const stepCount = Math.max(stepNumber, USUAL_STEP_COUNT);
+  const stepCount = Math.max(stepNumber, MIN_STEP_COUNT);
   const footer = (
     <>
       <Row

@@ -12,12 +12,12 @@ export function AttentionCard() {
   const navigation = useNavigation();
   // On the dark banner, a dark coat needs the mascot's light circle.
   const Artwork = useAppTheme().colorScheme === 'dark' ? Mascot : SittingCat;
-  const result = useStoreSelector(selectCatNeedingAttention, shallowEqual);
-  if (result === null) {
+  const catNeedingAttention = useStoreSelector(selectCatNeedingAttention, shallowEqual);
+  if (catNeedingAttention === null) {
     return null;
   }
 
-  const { cat, recentMin } = result;
+  const { cat, recentMin } = catNeedingAttention;
   return (
     <NoticeBanner
       artwork={<Artwork coat={cat.coat} expression="meh" size={BANNER_ARTWORK_SIZE} />}

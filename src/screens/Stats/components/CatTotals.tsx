@@ -15,7 +15,7 @@ export function CatTotals({
   minutesByCat,
 }: { cats: Cat[] } & Pick<PlayTotals, 'minutesByCat'>) {
   const styles = useStyles();
-  const maxMin = Math.max(1, ...Object.values(minutesByCat));
+  const maxMinutes = Math.max(1, ...Object.values(minutesByCat));
   return cats.map(cat => {
     const minutes = minutesByCat[cat.id] ?? 0;
     return (
@@ -32,7 +32,7 @@ export function CatTotals({
             <ThemedText variant="strong">{cat.name}</ThemedText>
             <ThemedText variant="strong">{formatMinutes(minutes)}</ThemedText>
           </Row>
-          <ProgressBar fraction={minutes / maxMin} color={getChartColor(cat)} />
+          <ProgressBar fraction={minutes / maxMinutes} color={getChartColor(cat)} />
         </Fill>
       </Row>
     );

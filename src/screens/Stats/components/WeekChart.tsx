@@ -31,9 +31,9 @@ export function WeekChart({ cats, days, today, selectedDate, onSelect }: Props) 
   const styles = useStyles();
   const { width, onLayout } = useLayoutWidth(288);
   const plotSize = { width, height: PLOT_HEIGHT };
-  const { bars, axisMaxMin } = layOutBars(days, cats, plotSize);
-  const growth = useAnimatedFraction(1);
-  const transform = useDerivedValue(() => [{ scaleY: growth.get() }]);
+  const { bars, axisMaxMinutes } = layOutBars(days, cats, plotSize);
+  const barScale = useAnimatedFraction(1);
+  const transform = useDerivedValue(() => [{ scaleY: barScale.get() }]);
 
   return (
     <View style={styles.chart}>
@@ -49,7 +49,7 @@ export function WeekChart({ cats, days, today, selectedDate, onSelect }: Props) 
             maxFontSizeMultiplier={MAX_FONT_SCALES.grid}
             style={styles.axisLabel}
           >
-            {axisMaxMin * fraction}
+            {axisMaxMinutes * fraction}
           </ThemedText>
           <Fill style={styles.gridLine} />
         </View>

@@ -23,7 +23,7 @@ import type { Cat } from '../../../types/cat';
 import { useStyles } from './NextPlaytimeHero.styles';
 import { NextReminderSummary } from './NextReminderSummary';
 
-/** The mascot takes what the text leaves of the row, within these limits, or is left out. */
+/** Reserved for the text. The mascot gets the remaining width, and is omitted below its minimum. */
 const TEXT_WIDTH = 176;
 const MIN_MASCOT_SIZE = 64;
 const MAX_MASCOT_SIZE = 144;

@@ -21,7 +21,7 @@ import { getLocalDate, getTimeOfDay } from '../../../utils/localDates';
 import { toLocalDateTime } from '../../../utils/timeZones';
 import { useStyles } from './NextPlaytimeHero.styles';
 
-/** Its own component, so that a clock tick re-renders nothing else. */
+/** A separate component, so that a clock tick re-renders nothing else. */
 function Countdown({ fireAt }: { fireAt: IsoDateTime }) {
   const styles = useStyles();
   const text = useClockValue(now => formatCountdown(Date.parse(fireAt) - now));

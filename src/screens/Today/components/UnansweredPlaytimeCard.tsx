@@ -25,7 +25,7 @@ export function UnansweredPlaytimeCard({ catId }: { catId: string | null }) {
   const time = formatTime(getTimeOfDay(toLocalDateTime(playtime.playtimeAt, timeZone)));
   const prefill = { catIds: [cat.id], startAt: playtime.playtimeAt, reminderTargets: [playtime] };
   return (
-    <Card holdsRows>
+    <Card hasListRows>
       <LinkRow
         icon={PawPrintIcon}
         title={isDue ? 'It’s playtime' : `Did you play at ${time}?`}
