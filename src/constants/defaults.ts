@@ -2,6 +2,7 @@ import type { AppData } from '../types/appData';
 import type { Settings } from '../types/settings';
 
 export const DEFAULT_DAILY_GOAL_MIN = 20;
+export const DEFAULT_SOUND = 'chirp';
 
 export const DEFAULT_SETTINGS: Settings = {
   quietEnabled: false,

@@ -54,7 +54,8 @@ function findZoomiesToy(sessions: readonly Session[]): ZoomiesToy | null {
   const getZoomiesShare = ({ zoomiesCount, sessionCount }: ZoomiesToy) =>
     zoomiesCount / sessionCount;
   const [topCandidate] = orderBy(candidates, [getZoomiesShare, 'zoomiesCount'], ['desc', 'desc']);
-  return candidates.length >= 2 && topCandidate?.zoomiesCount ? topCandidate : null;
+  const hasZoomies = topCandidate !== undefined && topCandidate.zoomiesCount > 0;
+  return candidates.length >= 2 && hasZoomies ? topCandidate : null;
 }
 
 export function summarizeLifetime(

@@ -11,6 +11,11 @@ export function filterCatsById(cats: readonly Cat[], catIds: readonly string[]):
   return cats.filter(cat => catIds.includes(cat.id));
 }
 
+/** A null `catId` selects every cat. */
+export function listSelectedCats(cats: readonly Cat[], catId: string | null): Cat[] {
+  return cats.filter(cat => catId === null || cat.id === catId);
+}
+
 export function formatCatNames(cats: readonly Cat[]): string {
   return formatList(cats.map(cat => cat.name));
 }

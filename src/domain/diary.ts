@@ -6,6 +6,11 @@ import { filterByCat, listMonths, listSessionsInRange } from './sessionQueries';
 
 export const PAGE_SESSION_COUNT = 60;
 
+const MEMORY_AGES = [
+  { age: 'year', monthCount: 12 },
+  { age: 'month', monthCount: 1 },
+] as const;
+
 export interface DiaryDay {
   date: LocalDate;
   totalMin: number;
@@ -103,10 +108,7 @@ export function findMemory(
   today: LocalDate,
   catId: string | null,
 ): DiaryMemory | null {
-  for (const [age, monthCount] of [
-    ['year', 12],
-    ['month', 1],
-  ] as const) {
+  for (const { age, monthCount } of MEMORY_AGES) {
     // A day number that the earlier month lacks gives a date on which no session starts.
     const date = today.replace(getLocalMonth(today), addMonths(getLocalMonth(today), -monthCount));
     const sessions = filterByCat(

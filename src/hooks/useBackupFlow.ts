@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { showSuccessToast } from '../components/Toast/showToast';
-import { BackupError, type BackupProblem } from '../domain/backup/BackupError';
+import { BackupError, getBackupProblem, type BackupProblem } from '../domain/backup/BackupError';
 import { createBackupFile, shareBackupFile, type BackupFile } from '../redux/thunks/backup';
 import { useStoreDispatch } from './store';
 
@@ -22,7 +22,7 @@ export function useBackupFlow() {
   const showProgress = (fraction: number) => setStep({ name: 'creating', fraction });
 
   function showFailure(error: unknown) {
-    setStep({ name: 'failed', problem: error instanceof BackupError ? error.problem : null });
+    setStep({ name: 'failed', problem: getBackupProblem(error) });
   }
 
   async function createFile() {

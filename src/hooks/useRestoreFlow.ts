@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { useState } from 'react';
 import { showSuccessToast } from '../components/Toast/showToast';
-import { BackupError, type BackupProblem } from '../domain/backup/BackupError';
+import { BackupError, getBackupProblem, type BackupProblem } from '../domain/backup/BackupError';
 import { selectSettings } from '../redux/selectors/settings';
 import { promptForNotifications } from '../redux/thunks/notificationPermission';
 import { cancelRestore, pickBackupFile, restoreBackup, stageBackup } from '../redux/thunks/restore';
@@ -29,7 +29,7 @@ export function useRestoreFlow(onRestored?: () => void) {
   }
 
   function showFailure(error: unknown) {
-    setStep({ name: 'failed', problem: error instanceof BackupError ? error.problem : null });
+    setStep({ name: 'failed', problem: getBackupProblem(error) });
   }
 
   async function pickFile() {

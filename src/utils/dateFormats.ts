@@ -2,6 +2,7 @@ import dayjs from 'dayjs';
 import utcPlugin from 'dayjs/plugin/utc';
 import type { DateRange, LocalDate, LocalMonth, TimeOfDay } from '../types/time';
 import { countDaysBetween, getLocalMonth, joinDateAndTime } from './localDates';
+import { formatList } from './textFormats';
 
 dayjs.extend(utcPlugin);
 
@@ -29,6 +30,11 @@ export function formatHour(time: TimeOfDay, is24Hour: boolean): string {
 /** "January 2027" */
 export function formatMonth(month: LocalMonth): string {
   return formatWallClock(month, 'MMMM YYYY');
+}
+
+/** "January 2027 and March 2027" */
+export function formatMonthList(months: readonly LocalMonth[]): string {
+  return formatList(months.map(formatMonth));
 }
 
 function isSameYear(firstDate: LocalDate, secondDate: LocalDate): boolean {

@@ -1,8 +1,8 @@
 import dayjs from 'dayjs';
 import timezonePlugin from 'dayjs/plugin/timezone';
 import utcPlugin from 'dayjs/plugin/utc';
-import type { IsoDateTime, LocalDate, LocalDateTime, Timestamp } from '../types/time';
-import { getLocalDate } from './localDates';
+import type { IsoDateTime, LocalDate, LocalDateTime, TimeOfDay, Timestamp } from '../types/time';
+import { getLocalDate, getTimeOfDay } from './localDates';
 
 dayjs.extend(utcPlugin);
 dayjs.extend(timezonePlugin);
@@ -15,6 +15,10 @@ export function toLocalDateTime(instant: Timestamp | IsoDateTime, timeZone: stri
 
 export function toLocalDate(instant: Timestamp | IsoDateTime, timeZone: string): LocalDate {
   return getLocalDate(toLocalDateTime(instant, timeZone));
+}
+
+export function toTimeOfDay(instant: Timestamp | IsoDateTime, timeZone: string): TimeOfDay {
+  return getTimeOfDay(toLocalDateTime(instant, timeZone));
 }
 
 /**

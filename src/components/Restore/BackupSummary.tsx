@@ -5,8 +5,8 @@ import { summarizeCatNames } from '../../domain/cats';
 import { useStoreSelector } from '../../hooks/store';
 import { selectTimeZone, selectToday } from '../../redux/selectors/deviceTime';
 import type { BackupContents } from '../../storage/backupArchive';
-import { formatMonth, formatShortDate } from '../../utils/dateFormats';
-import { formatCount, formatList } from '../../utils/textFormats';
+import { formatMonthList, formatShortDate } from '../../utils/dateFormats';
+import { formatCount } from '../../utils/textFormats';
 import { toLocalDate } from '../../utils/timeZones';
 import { CatFace } from '../artwork/CatFace';
 import { Row } from '../Layout/Row';
@@ -58,7 +58,7 @@ export function BackupSummary({ contents }: { contents: BackupContents }) {
         <NoticeBanner
           icon={TriangleAlertIcon}
           title="Some play is missing"
-          message={`${formatList(unreadableMonths.map(formatMonth))} couldn’t be read when this backup was made.`}
+          message={`${formatMonthList(unreadableMonths)} couldn’t be read when this backup was made.`}
         />
       )}
     </>

@@ -3,8 +3,8 @@ import { countLostSessions, type Backup } from '../../domain/backup/backupFormat
 import { countSessions } from '../../domain/sessionQueries';
 import { selectLoadStatus, selectUnreadableMonths } from '../../redux/selectors/runtime';
 import type { StoreState } from '../../redux/store';
-import { formatMonth } from '../../utils/dateFormats';
-import { formatCount, formatList } from '../../utils/textFormats';
+import { formatMonthList } from '../../utils/dateFormats';
+import { formatCount } from '../../utils/textFormats';
 
 /** Tells the owner what restoring `backup` replaces. Returns null if the phone holds no diary. */
 export function describeReplacedData(state: StoreState, backup: Backup): string | null {
@@ -12,7 +12,7 @@ export function describeReplacedData(state: StoreState, backup: Backup): string 
     return 'It replaces the diary that won’t open. That data is set aside on this phone, not erased.';
   }
   const { cats, sessionsByMonth } = state.data;
-  const unreadableMonths = selectUnreadableMonths(state).map(formatMonth);
+  const unreadableMonths = selectUnreadableMonths(state);
   if (cats.length === 0 && unreadableMonths.length === 0) {
     return null;
   }
@@ -24,6 +24,6 @@ export function describeReplacedData(state: StoreState, backup: Backup): string 
     lostCount > 0 &&
       `You’ll lose ${formatCount(lostCount, 'session')} that the backup doesn’t have.`,
     unreadableMonths.length > 0 &&
-      `What couldn’t be read from ${formatList(unreadableMonths)} is set aside, not erased.`,
+      `What couldn’t be read from ${formatMonthList(unreadableMonths)} is set aside, not erased.`,
   ]).join(' ');
 }

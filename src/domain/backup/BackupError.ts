@@ -28,3 +28,7 @@ export class BackupError extends Error {
     this.problem = problem;
   }
 }
+
+export function getBackupProblem(error: unknown): BackupProblem | null {
+  return error instanceof BackupError ? error.problem : null;
+}

@@ -6,8 +6,7 @@ import type { Playtime, ReminderType } from '../../types/reminder';
 import type { ReminderNotification } from '../../types/services/notifications';
 import type { DeviceTime, IsoDateTime } from '../../types/time';
 import { formatTimeOfDay } from '../../utils/dateFormats';
-import { getTimeOfDay } from '../../utils/localDates';
-import { toLocalDateTime } from '../../utils/timeZones';
+import { toTimeOfDay } from '../../utils/timeZones';
 import { filterCatsById, formatCatNames } from '../cats';
 import { getUsualPlay } from '../sessionForm';
 import { getCatPrefs } from './slots';
@@ -24,7 +23,7 @@ export interface PlanEntry {
 /** Memoized, because zone conversion is slow and a reminder shares its playtime with its nudge. */
 const formatPlaytime = weakMapMemoize(
   ({ timeZone, is24Hour }: DeviceTime, playtimeAt: IsoDateTime) =>
-    formatTimeOfDay(getTimeOfDay(toLocalDateTime(playtimeAt, timeZone)), is24Hour),
+    formatTimeOfDay(toTimeOfDay(playtimeAt, timeZone), is24Hour),
 );
 
 function buildMessage(

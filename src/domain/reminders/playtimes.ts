@@ -7,14 +7,8 @@ import type { Playtime } from '../../types/reminder';
 import type { Session } from '../../types/session';
 import type { Settings } from '../../types/settings';
 import type { DeviceTime, LocalDate, TimeOfDay } from '../../types/time';
-import {
-  addDays,
-  getTimeOfDay,
-  getWeekday,
-  joinDateAndTime,
-  listDates,
-} from '../../utils/localDates';
-import { toIsoDateTime, toLocalDateTime, toTimestamp } from '../../utils/timeZones';
+import { addDays, getWeekday, joinDateAndTime, listDates } from '../../utils/localDates';
+import { toIsoDateTime, toTimeOfDay, toTimestamp } from '../../utils/timeZones';
 import { listSessionsInRange } from '../sessionQueries';
 import { isSuppressedAt } from './quietHours';
 import { listActiveSlots } from './slots';
@@ -98,7 +92,7 @@ export function listUpcomingPlaytimes(
   const resumeDate = getResumeDate(data.settings, today);
   const startDate = resumeDate ?? today;
   const endDate = addDays(startDate, PLAN_DAY_COUNT);
-  const endTime = resumeDate === null ? getTimeOfDay(toLocalDateTime(now, timeZone)) : '00:00';
+  const endTime = resumeDate === null ? toTimeOfDay(now, timeZone) : '00:00';
   const startAt = toIsoDateTime(now);
   const endAt = toIsoDateTime(toTimestamp(joinDateAndTime(endDate, endTime), timeZone));
   const playStarts = data.settings.skipAfterRecentPlay ? listPlayStartsNear(data, today) : [];

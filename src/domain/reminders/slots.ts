@@ -1,3 +1,4 @@
+import { DEFAULT_SOUND } from '../../constants/defaults';
 import type { AppData } from '../../types/appData';
 import type { CatReminderPrefs, ReminderSlot, SlotKind } from '../../types/reminder';
 import type { TimeOfDay } from '../../types/time';
@@ -35,7 +36,7 @@ export function getCatPrefs(
 ): CatReminderPrefs {
   const defaultPrefs: CatReminderPrefs = {
     catId,
-    sound: 'chirp',
+    sound: DEFAULT_SOUND,
     earlyNudge: false,
     earlyLeadMin: 10,
   };
@@ -77,9 +78,11 @@ export function isMissingWeekday({ enabled, weekdays }: ReminderSlot): boolean {
   return enabled && weekdays.length === 0;
 }
 
+export function listEnabledSlots(slots: readonly ReminderSlot[], catId: string): ReminderSlot[] {
+  return slots.filter(slot => slot.catId === catId && slot.enabled);
+}
+
 /** Returns the enabled slots of the cats that are not archived, in the order of the cats. */
 export function listActiveSlots({ cats, slots }: Pick<AppData, 'cats' | 'slots'>): ReminderSlot[] {
-  return listActiveCats(cats).flatMap(cat =>
-    slots.filter(slot => slot.catId === cat.id && slot.enabled),
-  );
+  return listActiveCats(cats).flatMap(cat => listEnabledSlots(slots, cat.id));
 }

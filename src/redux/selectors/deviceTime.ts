@@ -1,6 +1,5 @@
 import { createSelector } from '@reduxjs/toolkit';
-import { getTimeOfDay } from '../../utils/localDates';
-import { toLocalDateTime } from '../../utils/timeZones';
+import { toTimeOfDay } from '../../utils/timeZones';
 import type { StoreState } from '../store';
 
 /** Changes every minute. Prefer a narrower selector in a component. */
@@ -11,5 +10,5 @@ export const selectTimeZone = (state: StoreState) => state.deviceTime.timeZone;
 export const selectIs24Hour = (state: StoreState) => state.deviceTime.is24Hour;
 
 export const selectTimeOfDay = createSelector([selectDeviceTime], ({ now, timeZone }) =>
-  getTimeOfDay(toLocalDateTime(now, timeZone)),
+  toTimeOfDay(now, timeZone),
 );

@@ -3,7 +3,7 @@ import { uniq } from 'es-toolkit/array';
 import { MINUTE_MS } from '../../constants/durations';
 import { findNextReminder } from '../../domain/reminders/nextReminder';
 import { getResumeDate } from '../../domain/reminders/playtimes';
-import { getCatSchedule } from '../../domain/reminders/slots';
+import { getCatSchedule, listEnabledSlots } from '../../domain/reminders/slots';
 import { findUnansweredPlaytime } from '../../domain/reminders/unansweredPlaytime';
 import { formatTimeOfDay } from '../../utils/dateFormats';
 import { toLocalDate } from '../../utils/timeZones';
@@ -28,13 +28,10 @@ export const selectCatSchedule = createSelector([selectData, selectCatIdArgument
 export const selectScheduleSummary = createSelector(
   [selectSlots, selectIs24Hour, selectCatIdArgument],
   (slots, is24Hour, catId) => {
-    const times = slots.filter(slot => slot.catId === catId && slot.enabled).map(slot => slot.time);
-    return (
-      uniq(times)
-        .sort()
-        .map(time => formatTimeOfDay(time, is24Hour))
-        .join(' · ') || 'No playtimes yet'
-    );
+    const times = uniq(listEnabledSlots(slots, catId).map(slot => slot.time)).sort();
+    return times.length === 0
+      ? 'No playtimes yet'
+      : times.map(time => formatTimeOfDay(time, is24Hour)).join(' · ');
   },
 );
 

@@ -1,3 +1,4 @@
+import { DEFAULT_SOUND } from '../../constants/defaults';
 import { SOUND_LABELS } from '../../constants/labels';
 import type { Sound } from '../../types/reminder';
 import type { Thunk } from '../store';
@@ -21,6 +22,6 @@ export function sendTestReminder(): Thunk {
       id: SAMPLE_ID,
       title: 'This is a test reminder',
       body: 'Notifications from Pouncebook reach this phone.',
-      sound: getState().data.prefs[0]?.sound ?? 'chirp',
+      sound: getState().data.prefs[0]?.sound ?? DEFAULT_SOUND,
     });
 }

@@ -3,6 +3,7 @@ import { CatSwitcher } from '../../components/Cat/CatSwitcher';
 import { Page } from '../../components/Page/Page';
 import { StackHeader } from '../../components/Page/StackHeader';
 import { Section } from '../../components/Section/Section';
+import { listSelectedCats } from '../../domain/cats';
 import type { RangeSelection } from '../../domain/journal/journalRange';
 import { useStoreSelector } from '../../hooks/store';
 import { useCatFilter } from '../../hooks/useCatFilter';
@@ -18,7 +19,7 @@ export function JournalExportScreen() {
   const [catId, setCatId] = useCatFilter(cats);
   const [rangeSelection, setRangeSelection] = useState<RangeSelection>('last7Days');
   const journal = useStoreSelector(state => selectJournal(state, catId, rangeSelection));
-  const selectedCats = cats.filter(cat => catId === null || cat.id === catId);
+  const selectedCats = listSelectedCats(cats, catId);
 
   return (
     <Page

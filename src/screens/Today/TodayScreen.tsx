@@ -6,6 +6,7 @@ import { CatSwitcher } from '../../components/Cat/CatSwitcher';
 import { EmptyState } from '../../components/EmptyState/EmptyState';
 import { TabHeader } from '../../components/Page/TabHeader';
 import { TabPage } from '../../components/Page/TabPage';
+import { listSelectedCats } from '../../domain/cats';
 import { useStoreSelector } from '../../hooks/store';
 import { useCatFilter } from '../../hooks/useCatFilter';
 import { selectActiveCats, selectCats } from '../../redux/selectors/cats';
@@ -51,7 +52,7 @@ export function TodayScreen() {
   const greeting = useStoreSelector(state => getGreeting(selectTimeOfDay(state)));
   const cats = useStoreSelector(selectActiveCats);
   const [catId, setCatId] = useCatFilter(cats);
-  const selectedCats = cats.filter(cat => catId === null || cat.id === catId);
+  const selectedCats = listSelectedCats(cats, catId);
   const [firstCat] = selectedCats;
 
   return (

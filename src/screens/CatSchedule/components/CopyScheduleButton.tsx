@@ -7,6 +7,7 @@ import { Sheet } from '../../../components/Dialog/Sheet';
 import { Fill } from '../../../components/Layout/Fill';
 import { Row } from '../../../components/Layout/Row';
 import { ThemedText } from '../../../components/ThemedText/ThemedText';
+import { listEnabledSlots } from '../../../domain/reminders/slots';
 import { useStoreSelector } from '../../../hooks/store';
 import { selectCats } from '../../../redux/selectors/cats';
 import { selectScheduleSummary, selectSlots } from '../../../redux/selectors/reminders';
@@ -38,7 +39,7 @@ export function CopyScheduleButton({ targetCatId, onCopy }: Props) {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const slots = useStoreSelector(selectSlots);
   const sourceCats = useStoreSelector(selectCats).filter(
-    cat => cat.id !== targetCatId && slots.some(slot => slot.catId === cat.id && slot.enabled),
+    cat => cat.id !== targetCatId && listEnabledSlots(slots, cat.id).length > 0,
   );
   if (sourceCats.length === 0) {
     return null;

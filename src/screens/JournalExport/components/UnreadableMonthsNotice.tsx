@@ -2,8 +2,7 @@ import TriangleAlertIcon from 'lucide-react-native/icons/triangle-alert';
 import { NoticeBanner } from '../../../components/NoticeBanner/NoticeBanner';
 import { useStoreSelector } from '../../../hooks/store';
 import { selectUnreadableMonths } from '../../../redux/selectors/runtime';
-import { formatMonth } from '../../../utils/dateFormats';
-import { formatList } from '../../../utils/textFormats';
+import { formatMonthList } from '../../../utils/dateFormats';
 
 export function UnreadableMonthsNotice() {
   const unreadableMonths = useStoreSelector(selectUnreadableMonths);
@@ -13,7 +12,7 @@ export function UnreadableMonthsNotice() {
   return (
     <NoticeBanner
       icon={TriangleAlertIcon}
-      title={`Exports leave out ${formatList(unreadableMonths.map(formatMonth))}`}
+      title={`Exports leave out ${formatMonthList(unreadableMonths)}`}
       message="That part of your diary couldn’t be read."
     />
   );

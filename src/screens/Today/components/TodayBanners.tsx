@@ -11,8 +11,7 @@ import { selectSettings } from '../../../redux/selectors/settings';
 import { enableNotifications } from '../../../redux/thunks/notificationPermission';
 import { syncNotifications } from '../../../redux/thunks/notificationSync';
 import { changeSettings } from '../../../redux/thunks/settings';
-import { formatLongDate, formatMonth } from '../../../utils/dateFormats';
-import { formatList } from '../../../utils/textFormats';
+import { formatLongDate, formatMonthList } from '../../../utils/dateFormats';
 
 export function TodayBanners() {
   const runCommand = useCommandRunner();
@@ -30,7 +29,7 @@ export function TodayBanners() {
       {unreadableMonths.length > 0 && (
         <NoticeBanner
           icon={TriangleAlertIcon}
-          title={`Couldn’t read ${formatList(unreadableMonths.map(formatMonth))}`}
+          title={`Couldn’t read ${formatMonthList(unreadableMonths)}`}
           message="The rest of your diary is fine, and nothing was erased. If you have a backup, you can restore it in Settings."
         />
       )}

@@ -8,8 +8,7 @@ import { useTimeFormatter } from '../../../hooks/useTimeFormatter';
 import { selectCat } from '../../../redux/selectors/cats';
 import { selectTimeZone } from '../../../redux/selectors/deviceTime';
 import { selectIsPlaytimeDue, selectUnansweredPlaytime } from '../../../redux/selectors/reminders';
-import { getTimeOfDay } from '../../../utils/localDates';
-import { toLocalDateTime } from '../../../utils/timeZones';
+import { toTimeOfDay } from '../../../utils/timeZones';
 
 export function UnansweredPlaytimeCard({ catId }: { catId: string | null }) {
   const navigation = useNavigation();
@@ -22,7 +21,7 @@ export function UnansweredPlaytimeCard({ catId }: { catId: string | null }) {
     return null;
   }
 
-  const time = formatTime(getTimeOfDay(toLocalDateTime(playtime.playtimeAt, timeZone)));
+  const time = formatTime(toTimeOfDay(playtime.playtimeAt, timeZone));
   const prefill = { catIds: [cat.id], startAt: playtime.playtimeAt, reminderTargets: [playtime] };
   return (
     <Card hasListRows>
