@@ -8,16 +8,16 @@ function createFileSystemWith(...paths) {
   return files;
 }
 
-it.each(['copyFile', 'moveFile'])('%s rejects a missing parent directory', async method => {
+it('rejects a copy to a missing parent directory', async () => {
   const files = createFileSystemWith('/a/1.jpg');
 
-  await expect(files[method]('/a/1.jpg', '/b/1.jpg')).rejects.toThrow('ENOENT');
+  await expect(files.copyFile('/a/1.jpg', '/b/1.jpg')).rejects.toThrow('ENOENT');
 });
 
-it.each(['copyFile', 'moveFile'])('%s rejects an existing outputPath', async method => {
+it('rejects a copy to an existing outputPath', async () => {
   const files = createFileSystemWith('/a/1.jpg', '/a/2.jpg');
 
-  await expect(files[method]('/a/1.jpg', '/a/2.jpg')).rejects.toThrow('EEXIST');
+  await expect(files.copyFile('/a/1.jpg', '/a/2.jpg')).rejects.toThrow('EEXIST');
 });
 
 it('lists only the files directly inside a directory', async () => {

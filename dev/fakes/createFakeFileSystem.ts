@@ -111,11 +111,6 @@ export function createFakeFileSystem(): FakeFileSystem {
         .map(path => path.slice(directory.length + 1)),
     hasFile: async path => contents.has(path),
     copyFile: async (sourcePath, outputPath) => createFile(outputPath, readBytes(sourcePath)),
-    async moveFile(sourcePath, outputPath) {
-      createFile(outputPath, readBytes(sourcePath));
-      contents.delete(sourcePath);
-      changeEmitter.notifyListeners();
-    },
     deletePath: async path => deleteTree(path),
     readText: async path => strFromU8(readBytes(path)),
     readBase64: async path => btoa(strFromU8(readBytes(path), true)),

@@ -10,7 +10,7 @@ import { filterByCat, findLatestSession, listSessionsInRange, sumMinutes } from 
 const RECENT_DAY_COUNT = 7;
 const SINGLE_CAT_IDLE_MS = 48 * HOUR_MS;
 
-export interface CatNeedingAttention {
+interface CatNeedingAttention {
   cat: Cat;
   /** Minutes played today and in the six days before. */
   recentMin: number;

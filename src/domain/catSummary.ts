@@ -6,7 +6,7 @@ import { calculateBestStreak, calculateStreak, listPlayDates } from './streaks';
 
 const MIN_SESSIONS_PER_COMPARED_TOY = 5;
 
-export interface TodaySummary {
+interface TodaySummary {
   totalMin: number;
   sessionCount: number;
   streak: number;

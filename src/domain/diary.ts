@@ -25,7 +25,7 @@ export interface DiaryFilter {
   endDate: LocalDate | null;
 }
 
-export interface DiaryMemory {
+interface DiaryMemory {
   age: 'year' | 'month';
   session: Session;
 }

@@ -39,7 +39,7 @@ const STICKER_RULES: Record<StickerKey, StickerRule> = {
   },
 };
 
-export interface StickerProgress {
+interface StickerProgress {
   count: number;
   requiredCount: number;
 }

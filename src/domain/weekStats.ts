@@ -15,7 +15,7 @@ export interface DayStats extends PlayTotals {
   date: LocalDate;
 }
 
-export interface WeekStats extends PlayTotals {
+interface WeekStats extends PlayTotals {
   /** Monday to Sunday. */
   days: DayStats[];
   topToy: Toy | null;

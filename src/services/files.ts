@@ -50,7 +50,6 @@ export const files: FileSystem = {
   listFiles,
   hasFile: exists,
   copyFile,
-  moveFile,
   deletePath,
   readText: path => readFile(path, 'utf8'),
   readBase64: path => readFile(path, 'base64'),

@@ -8,7 +8,6 @@ const STEP_METHODS = {
     'listFiles',
     'hasFile',
     'copyFile',
-    'moveFile',
     'deletePath',
     'readText',
     'writeText',

@@ -13,7 +13,7 @@ import {
 } from '../actions';
 
 /** State that lasts only as long as the process. */
-export interface RuntimeState {
+interface RuntimeState {
   loadStatus: 'loading' | 'ready' | 'unreadable' | 'unsupportedVersion';
   unreadableKeys: string[];
   hasSchedulingFailed: boolean;

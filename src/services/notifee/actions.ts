@@ -1,6 +1,6 @@
 import type { NotificationAction } from '../../types/services/notifications';
 
-export interface ActionButton {
+interface ActionButton {
   id: NotificationAction['actionId'];
   title: string;
   opensApp: boolean;

@@ -11,8 +11,6 @@ export interface FileSystem {
   hasFile(path: string): Promise<boolean>;
   /** The parent directory of `outputPath` must exist, and `outputPath` must not. */
   copyFile(sourcePath: string, outputPath: string): Promise<void>;
-  /** The parent directory of `outputPath` must exist, and `outputPath` must not. */
-  moveFile(sourcePath: string, outputPath: string): Promise<void>;
   /** Deletes a file or a directory tree. Resolves if `path` does not exist. */
   deletePath(path: string): Promise<void>;
   readText(path: string): Promise<string>;
