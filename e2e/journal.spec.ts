@@ -3,14 +3,17 @@ import { expect, type Page } from '@playwright/test';
 import { range } from 'es-toolkit';
 import { extractText } from 'unpdf';
 import { addDays } from '../src/utils/localDates';
-import { buildCat, buildSession } from '../test/support/builders';
+import { buildSession, TWO_CATS } from '../test/support/builders';
 import { test } from './support/test';
-import { chooseDateOrTime, openExportScreen, pressButton } from './support/userActions';
+import {
+  chooseDateOrTime,
+  openExportScreen,
+  pressButton,
+  pressControl,
+} from './support/userActions';
 
 // Monday 8 March 2027 in New York, at 12:00.
 const START_TIME = '2027-03-08T17:00:00.000Z';
-
-const CATS = [buildCat('Miso'), buildCat('Otto')];
 
 /** Shares the PDF and returns a new page that shows its HTML. */
 async function openSharedJournal(page: Page): Promise<Page> {
@@ -33,7 +36,7 @@ test.beforeEach(({ preview }) => preview.setTime(START_TIME));
 test('the PDF of one cat prints exactly its sessions in the range', async ({ page, preview }) => {
   await preview.setSwitches({ is24Hour: false });
   await preview.loadData({
-    cats: CATS,
+    cats: TWO_CATS,
     sessions: [
       buildSession('2027-02-28T23:59', { note: 'Too early' }),
       buildSession('2027-03-01T00:00', { note: '<b>&' }),
@@ -43,7 +46,7 @@ test('the PDF of one cat prints exactly its sessions in the range', async ({ pag
     ],
   });
   await openExportScreen(page);
-  await page.getByRole('radio', { name: 'Miso' }).click();
+  await pressControl(page, 'radio', 'Miso');
   await chooseDateOrTime(page, 'From', '2027-03-01');
   await chooseDateOrTime(page, 'To', '2027-03-07');
 
@@ -62,9 +65,9 @@ test('every page of a long PDF ends with a whole entry', async ({ page, preview 
     const note = `${'Pounced.\n'.repeat(index % 9)}The end.`;
     return buildSession(`${date}T1${index % 2}:00`, { note });
   });
-  await preview.loadData({ cats: CATS, sessions });
+  await preview.loadData({ cats: TWO_CATS, sessions });
   await openExportScreen(page);
-  await page.getByRole('radio', { name: 'All time' }).click();
+  await pressControl(page, 'radio', 'All time');
 
   const pageTexts = await printPageTexts(await openSharedJournal(page));
 
@@ -74,7 +77,10 @@ test('every page of a long PDF ends with a whole entry', async ({ page, preview 
 
 test('a note of one long word prints whole', async ({ page, preview }) => {
   const note = 'z'.repeat(500);
-  await preview.loadData({ cats: CATS, sessions: [buildSession('2027-03-08T09:00', { note })] });
+  await preview.loadData({
+    cats: TWO_CATS,
+    sessions: [buildSession('2027-03-08T09:00', { note })],
+  });
   await openExportScreen(page);
 
   const pageTexts = await printPageTexts(await openSharedJournal(page));
@@ -84,7 +90,10 @@ test('a note of one long word prints whole', async ({ page, preview }) => {
 
 test('a note keeps its line breaks', async ({ page, preview }) => {
   const note = 'Pounced.\nSlept.';
-  await preview.loadData({ cats: CATS, sessions: [buildSession('2027-03-08T09:00', { note })] });
+  await preview.loadData({
+    cats: TWO_CATS,
+    sessions: [buildSession('2027-03-08T09:00', { note })],
+  });
   await openExportScreen(page);
 
   const journalPage = await openSharedJournal(page);
@@ -108,14 +117,14 @@ test('photos are embedded as thumbnails of 256 pixels', async ({ page, preview }
 
 test('the CSV downloads as UTF-8 with a byte order mark', async ({ page, preview }) => {
   await preview.loadData({
-    cats: CATS,
+    cats: TWO_CATS,
     sessions: [buildSession('2027-03-08T09:00', { note: 'Café, crème' })],
   });
   await openExportScreen(page);
   const downloadPromise = page.waitForEvent('download');
 
   await pressButton(page, 'Share CSV');
-  await page.getByRole('link', { name: 'Download' }).click();
+  await pressControl(page, 'link', 'Download');
 
   const download = await downloadPromise;
   expect(await readFile(await download.path(), 'utf8')).toBe(

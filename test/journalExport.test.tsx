@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { range } from 'es-toolkit/math';
+import { range } from 'es-toolkit';
 import { strFromU8 } from 'fflate';
 import { MAX_PDF_PHOTOS } from '../src/domain/journal/journal';
 import { buildCat, buildSession } from './support/builders';

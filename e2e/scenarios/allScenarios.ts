@@ -1,4 +1,4 @@
-import { kebabCase } from 'es-toolkit/string';
+import { kebabCase } from 'es-toolkit';
 import * as dailyUse from './dailyUse';
 import * as dataTransfer from './dataTransfer';
 import * as edgeCases from './edgeCases';

@@ -1,5 +1,6 @@
 import { strFromU8, strToU8, unzipSync, zipSync } from 'fflate';
-import { exportArchive, launchPhone } from '../support/sampleDiary';
+import { exportArchive } from '../support/backupActions';
+import { launchPhone } from '../support/sampleDiary';
 
 /** Returns a backup of the sample diary with the files that `transform` returns. */
 export async function rezipArchive(transform) {

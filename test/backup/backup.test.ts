@@ -3,8 +3,9 @@ import { unzipSync } from 'fflate';
 import { createBackupFile, shareBackupFile } from '../../src/redux/thunks/backup';
 import { changeSettings } from '../../src/redux/thunks/settings';
 import { getPhotoPath } from '../../src/storage/photoFiles';
+import { exportArchive, stageArchive } from '../support/backupActions';
 import { buildSession, DEFAULT_TIME, toInstant } from '../support/builders';
-import { exportArchive, launchPhone, SAMPLE_DIARY, stageArchive } from '../support/sampleDiary';
+import { launchPhone, SAMPLE_DIARY } from '../support/sampleDiary';
 
 test('a backup holds one JSON file and every photo', async () => {
   const archive = await exportArchive(await launchPhone());

@@ -2,14 +2,9 @@ import { mapKeys } from 'es-toolkit';
 import { strToU8, zipSync } from 'fflate';
 import { describeBackupProblem } from '../../src/components/Restore/describeBackupProblem';
 import { parseBackupJson } from '../../src/domain/backup/parseBackup';
-import {
-  exportArchive,
-  launchPhone,
-  OTHER_DIARY,
-  readDiary,
-  restoreArchive,
-  stageArchive,
-} from '../support/sampleDiary';
+import { exportArchive, restoreArchive, stageArchive } from '../support/backupActions';
+import { launchPhone, OTHER_DIARY } from '../support/sampleDiary';
+import { readDiary } from '../support/storedRecords';
 import { editBackup, rezipArchive, transformJson } from './archiveEdits';
 
 const OTHER_BYTES = strToU8('Not part of a backup');

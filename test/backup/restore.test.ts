@@ -6,17 +6,11 @@ import { deleteSession } from '../../src/redux/thunks/sessionDeletion';
 import { changeSettings } from '../../src/redux/thunks/settings';
 import { startPlayTimer } from '../../src/redux/thunks/timer';
 import { listReferencedPhotoUris } from '../../src/storage/photoFiles';
+import { exportArchive, restoreArchive, stageArchive } from '../support/backupActions';
 import { createTestServices } from '../support/createTestServices';
 import { launchStore } from '../support/launchStore';
-import {
-  exportArchive,
-  launchPhone,
-  listPhotoFiles,
-  OTHER_DIARY,
-  readDiary,
-  restoreArchive,
-  stageArchive,
-} from '../support/sampleDiary';
+import { launchPhone, OTHER_DIARY } from '../support/sampleDiary';
+import { listPhotoFiles, readDiary } from '../support/storedRecords';
 import { editBackup, rezipArchive } from './archiveEdits';
 
 let archive;

@@ -4,25 +4,21 @@ import { MAX_DURATION_MIN, MAX_NAME_LENGTH, MAX_NOTE_LENGTH } from '../../src/co
 import { listAllSessions } from '../../src/domain/sessionQueries';
 import { getPhotoPath } from '../../src/storage/photoFiles';
 import { ACCENTS, APPEARANCES, SNOOZE_MINUTES } from '../../src/types/settings';
+import { exportArchive, restoreArchive } from '../support/backupActions';
 import { buildDeviceTime } from '../support/builders';
 import { launchStore } from '../support/launchStore';
-import {
-  exportArchive,
-  launchPhone,
-  OTHER_DIARY,
-  readDiary,
-  restoreArchive,
-} from '../support/sampleDiary';
+import { launchPhone, OTHER_DIARY } from '../support/sampleDiary';
+import { readDiary } from '../support/storedRecords';
 
 const photoBytes = fc.option(fc.uint8Array({ minLength: 1, maxLength: 64 }), { freq: 2 });
 
-const catFields = fc.record({
+const catArbitrary = fc.record({
   name: fc.string({ unit: 'grapheme', minLength: 1, maxLength: MAX_NAME_LENGTH }),
   archived: fc.boolean(),
   photoBytes,
 });
 
-const sessionFields = fc.record({
+const sessionArbitrary = fc.record({
   id: fc.string({ minLength: 1 }),
   note: fc.string({ unit: 'grapheme', maxLength: MAX_NOTE_LENGTH, size: 'max' }),
   durationMin: fc.integer({ min: 1, max: MAX_DURATION_MIN }),
@@ -32,8 +28,8 @@ const sessionFields = fc.record({
 
 const homeArbitrary = fc.record({
   seed: fc.nat(),
-  cats: fc.array(catFields, { minLength: 1, maxLength: 4 }),
-  sessions: fc.uniqueArray(sessionFields, { selector: ({ id }) => id }),
+  cats: fc.array(catArbitrary, { minLength: 1, maxLength: 4 }),
+  sessions: fc.uniqueArray(sessionArbitrary, { selector: ({ id }) => id }),
   settings: fc.record({
     quietEnabled: fc.boolean(),
     snoozeMin: fc.constantFrom(...SNOOZE_MINUTES),

@@ -1,9 +1,10 @@
 import { screen } from '@testing-library/react-native';
 import { omit } from 'es-toolkit';
+import { exportArchive } from '../support/backupActions';
 import { toInstant } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { launchApp, renderApp } from '../support/launchApp';
-import { exportArchive, launchPhone, OTHER_DIARY, SAMPLE_DIARY } from '../support/sampleDiary';
+import { launchPhone, OTHER_DIARY, SAMPLE_DIARY } from '../support/sampleDiary';
 import { pressButton, TAB_ROLE } from '../support/userActions';
 import { rezipArchive } from './archiveEdits';
 

@@ -3,7 +3,9 @@ import { mapValues } from 'es-toolkit';
 import { zipSync } from 'fflate';
 import { createFakeStorage } from '../../dev/fakes/createFakeStorage';
 import { loadState } from '../../src/storage/loadState';
-import { launchPhone, readDiary, restoreArchive } from '../support/sampleDiary';
+import { restoreArchive } from '../support/backupActions';
+import { launchPhone } from '../support/sampleDiary';
+import { readDiary } from '../support/storedRecords';
 
 // The samples stand for data that owners have. If a test here fails, add a migration.
 const readSample = path => readFileSync(`${__dirname}/version1/${path}`);

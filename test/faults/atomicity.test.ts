@@ -14,35 +14,23 @@ import { deleteSession, undoSessionDeletion } from '../../src/redux/thunks/sessi
 import { editSession, logSessions } from '../../src/redux/thunks/sessions';
 import { changeSettings } from '../../src/redux/thunks/settings';
 import { discardPlayTimer, startPlayTimer, updatePlayTimer } from '../../src/redux/thunks/timer';
+import { exportArchive, restoreArchive } from '../support/backupActions';
 import {
   buildDeviceTime,
   buildPrefs,
+  buildSessionInput,
   buildSlot,
   DEFAULT_TIME,
   toInstant,
 } from '../support/builders';
 import { launchStore } from '../support/launchStore';
-import {
-  exportArchive,
-  launchPhone,
-  OTHER_DIARY,
-  readDiary,
-  restoreArchive,
-  SAMPLE_DIARY,
-} from '../support/sampleDiary';
+import { launchPhone, OTHER_DIARY, SAMPLE_DIARY } from '../support/sampleDiary';
+import { readDiary } from '../support/storedRecords';
 import { failAtStep, recordSteps, stopAtStep } from './injectFault';
 
 const PHOTO = { kind: 'temporary', path: '/cache/picked.jpg' };
 const CAT_INPUT = { name: 'Fig', coat: 'ginger', energy: 'Chill', dailyGoalMin: 15 };
-const SESSION_INPUT = {
-  catIds: ['otto', 'miso'],
-  startAt: toInstant(DEFAULT_TIME),
-  localStartAt: DEFAULT_TIME,
-  durationMin: 5,
-  toy: 'ball',
-  mood: 'zoomies',
-  note: '',
-};
+const SESSION_INPUT = buildSessionInput(DEFAULT_TIME, { catIds: ['otto', 'miso'] });
 const RECORDS = {
   ...SAMPLE_DIARY,
   slots: [buildSlot('18:00', { weekdays: [1] })],

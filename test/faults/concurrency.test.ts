@@ -1,18 +1,10 @@
 import { handleNotificationAction } from '../../src/redux/thunks/notificationActions';
 import { logSessions } from '../../src/redux/thunks/sessions';
-import { toInstant } from '../support/builders';
+import { buildSessionInput, toInstant } from '../support/builders';
 import { launchStore } from '../support/launchStore';
 import { launchPhone } from '../support/sampleDiary';
 
-const SESSION_INPUT = {
-  catIds: ['otto'],
-  startAt: toInstant('2027-03-01T18:00'),
-  localStartAt: '2027-03-01T18:00',
-  durationMin: 5,
-  toy: 'ball',
-  mood: 'happy',
-  note: '',
-};
+const SESSION_INPUT = buildSessionInput('2027-03-01T18:00', { catIds: ['otto'] });
 
 test('a snooze that arrives during a save loses neither', async () => {
   const { services, store } = await launchPhone();

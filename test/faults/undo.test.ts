@@ -7,7 +7,8 @@ import {
 } from '../../src/redux/thunks/sessionDeletion';
 import { toIsoDateTime } from '../../src/utils/timeZones';
 import { launchStore } from '../support/launchStore';
-import { launchPhone, listPhotoFiles, readDiary } from '../support/sampleDiary';
+import { launchPhone } from '../support/sampleDiary';
+import { listPhotoFiles, readDiary } from '../support/storedRecords';
 
 let services;
 let store;

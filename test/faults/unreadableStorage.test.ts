@@ -3,16 +3,11 @@ import { deleteAllData, loadData } from '../../src/redux/thunks/appData';
 import { editSession } from '../../src/redux/thunks/sessions';
 import { changeSettings } from '../../src/redux/thunks/settings';
 import { getPhotoPath } from '../../src/storage/photoFiles';
+import { exportArchive, restoreArchive } from '../support/backupActions';
 import { toInstant } from '../support/builders';
 import { launchStore } from '../support/launchStore';
-import {
-  exportArchive,
-  launchPhone,
-  listPhotoFiles,
-  readDiary,
-  restoreArchive,
-  SAMPLE_DIARY,
-} from '../support/sampleDiary';
+import { launchPhone, SAMPLE_DIARY } from '../support/sampleDiary';
+import { listPhotoFiles, readDiary } from '../support/storedRecords';
 
 const ALL_PHOTOS = ['miso.jpg', 'february.jpg', 'january.jpg'];
 const TRUNCATED_JSON = '[{"id":"january","no';

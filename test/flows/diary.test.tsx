@@ -1,11 +1,9 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 import { Image } from 'expo-image';
-import { buildCat, buildSession } from '../support/builders';
+import { buildSession, TWO_CATS } from '../support/builders';
 import { runAndSettle } from '../support/launchApp';
 import { listFileNames } from '../support/storedRecords';
 import { launchTab, pressButton, pressControl } from '../support/userActions';
-
-const TWO_CATS = [buildCat('Miso'), buildCat('Otto')];
 
 async function launchSessionDetail(sessionFields, options) {
   const sessions = [buildSession('2027-02-28T18:30', sessionFields)];

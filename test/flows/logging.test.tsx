@@ -1,5 +1,5 @@
 import { fireEvent, screen } from '@testing-library/react-native';
-import { buildCat, buildSession, buildSlot, toInstant } from '../support/builders';
+import { buildSession, buildSlot, toInstant, TWO_CATS } from '../support/builders';
 import { launchApp, runAndSettle } from '../support/launchApp';
 import { listFileNames, readStoredSessions } from '../support/storedRecords';
 import {
@@ -9,8 +9,6 @@ import {
   pressButton,
   pressControl,
 } from '../support/userActions';
-
-const TWO_CATS = [buildCat('Miso'), buildCat('Otto')];
 
 async function launchLogForm(options) {
   const services = await launchApp(options);

@@ -1,8 +1,6 @@
 import { screen } from '@testing-library/react-native';
-import { buildCat, buildSession, toInstant } from '../support/builders';
+import { buildSession, toInstant, TWO_CATS } from '../support/builders';
 import { launchTab, pressButton, pressControl } from '../support/userActions';
-
-const TWO_CATS = [buildCat('Miso'), buildCat('Otto')];
 
 describe('stats', () => {
   const records = {

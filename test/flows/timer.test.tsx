@@ -1,10 +1,8 @@
 import { screen } from '@testing-library/react-native';
-import { buildCat, buildSession, toInstant } from '../support/builders';
+import { buildSession, toInstant, TWO_CATS } from '../support/builders';
 import { advanceClock, launchApp, renderApp, stopApp } from '../support/launchApp';
 import { readStoredData, readStoredSessions } from '../support/storedRecords';
 import { pressButton, pressControl } from '../support/userActions';
-
-const TWO_CATS = [buildCat('Miso'), buildCat('Otto')];
 
 async function launchTimer(options) {
   const services = await launchApp({ time: '2027-03-01T12:00', ...options });

@@ -1,6 +1,11 @@
 import { startPlayTimer } from '../../src/redux/thunks/timer';
 import { buildPrefs, buildSlot, listFireTimes, toInstant } from '../support/builders';
-import { launchAtReminder, listPendingOfType, logSessionAt, TWO_CATS } from './reminderHelpers';
+import {
+  launchAtReminder,
+  listPendingOfType,
+  logSessionAt,
+  TWO_CAT_RECORDS,
+} from './reminderHelpers';
 
 describe('a delivered reminder', () => {
   it('replaces its nudge', async () => {
@@ -25,7 +30,7 @@ describe('a delivered reminder', () => {
 
 describe('starting the timer', () => {
   it('removes the displayed reminder of its cat', async () => {
-    const { notifications, store } = await launchAtReminder(TWO_CATS);
+    const { notifications, store } = await launchAtReminder(TWO_CAT_RECORDS);
 
     await store.runThunk(startPlayTimer('miso'));
 
@@ -45,7 +50,7 @@ describe('starting the timer', () => {
 describe('snoozing a combined reminder', () => {
   it('omits a cat that has been logged since it was delivered', async () => {
     const { notifications, store, reminder } = await launchAtReminder({
-      ...TWO_CATS,
+      ...TWO_CAT_RECORDS,
       settings: { combineReminders: true },
     });
     await store.runThunk(logSessionAt('2027-03-01T18:00'));

@@ -33,17 +33,17 @@ const TIMES = [
   '23:59',
 ];
 
-const mostlyTrue = fc.constantFrom(true, true, true, false);
+const trueBiasedArbitrary = fc.constantFrom(true, true, true, false);
 
 const slotArbitrary = fc.record({
   time: fc.constantFrom(...TIMES),
   weekdays: fc.subarray(range(7), { minLength: 1 }),
-  enabled: mostlyTrue,
+  enabled: trueBiasedArbitrary,
   snoozeDelayMin: fc.option(fc.integer({ min: -10, max: 30 }), { freq: 2 }),
 });
 
 const catArbitrary = fc.record({
-  isActive: mostlyTrue,
+  isActive: trueBiasedArbitrary,
   prefs: fc.record({ earlyNudge: fc.boolean(), earlyLeadMin: fc.constantFrom(5, 10, 15) }),
   slots: fc.array(slotArbitrary, { minLength: 1, maxLength: 5 }),
   sessionAgeMin: fc.integer({ min: 0, max: 90 }),
@@ -93,7 +93,7 @@ export const homeArbitrary = fc
     switches: fc.record({
       quietEnabled: fc.boolean(),
       combineReminders: fc.boolean(),
-      skipAfterRecentPlay: mostlyTrue,
+      skipAfterRecentPlay: trueBiasedArbitrary,
     }),
   })
   .map(buildHome);

@@ -3,9 +3,9 @@ import { deleteCat } from '../../src/redux/thunks/cats';
 import { deleteSession } from '../../src/redux/thunks/sessionDeletion';
 import { buildSession, toInstant } from '../support/builders';
 import { launchStore } from '../support/launchStore';
-import { launchAtReminder, logSessionAt, TWO_CATS } from './reminderHelpers';
+import { launchAtReminder, logSessionAt, TWO_CAT_RECORDS } from './reminderHelpers';
 
-const COMBINED_CATS = { ...TWO_CATS, settings: { combineReminders: true } };
+const COMBINED_RECORDS = { ...TWO_CAT_RECORDS, settings: { combineReminders: true } };
 
 const listSessions = store => listAllSessions(store.getData().sessionsByMonth);
 const listSessionCatIds = store =>
@@ -73,7 +73,7 @@ describe('one-tap logging', () => {
   });
 
   it('saves one session for each cat of a combined reminder', async () => {
-    const { notifications, store, reminder } = await launchAtReminder(COMBINED_CATS);
+    const { notifications, store, reminder } = await launchAtReminder(COMBINED_RECORDS);
 
     await notifications.pressAction(reminder.id, 'quickLog');
 
@@ -81,7 +81,7 @@ describe('one-tap logging', () => {
   });
 
   it('omits a cat of a combined reminder whose playtime is already logged', async () => {
-    const { notifications, store, reminder } = await launchAtReminder(COMBINED_CATS);
+    const { notifications, store, reminder } = await launchAtReminder(COMBINED_RECORDS);
     await store.runThunk(logSessionAt('2027-03-01T18:00'));
 
     await notifications.pressAction(reminder.id, 'quickLog');

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildCat, buildPrefs, buildSlot, listFireTimes, toInstant } from '../support/builders';
+import { buildPrefs, buildSlot, listFireTimes, toInstant, TWO_CATS } from '../support/builders';
 import {
   advanceClock,
   launchApp,
@@ -125,7 +125,7 @@ describe('pending notifications', () => {
 
   it('keep exactly one snooze through a restart and an edit of another cat', async () => {
     const services = await launchApp({
-      cats: [buildCat('Miso'), buildCat('Otto')],
+      cats: TWO_CATS,
       slots: [buildSlot('18:00')],
     });
     await advanceClock(services, '2027-03-01T18:00');

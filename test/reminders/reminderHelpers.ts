@@ -1,12 +1,19 @@
 import { saveSchedule } from '../../src/redux/thunks/cats';
 import { logSessions } from '../../src/redux/thunks/sessions';
-import { buildCat, buildPrefs, buildSlot, listFireTimes, toInstant } from '../support/builders';
+import {
+  buildPrefs,
+  buildSessionInput,
+  buildSlot,
+  listFireTimes,
+  toInstant,
+  TWO_CATS,
+} from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import { launchStore } from '../support/launchStore';
 
 /** Miso and Otto, each with a daily 18:00 slot. */
-export const TWO_CATS = {
-  cats: [buildCat('Miso'), buildCat('Otto')],
+export const TWO_CAT_RECORDS = {
+  cats: TWO_CATS,
   slots: [buildSlot('18:00'), buildSlot('18:00', { catId: 'otto' })],
 };
 
@@ -31,9 +38,7 @@ export const listPendingOfType = async (notifications, type) =>
 
 /** Returns a thunk that logs a session of Miso, as the form does when it is opened from Today. */
 export function logSessionAt(localStartAt) {
-  const start = { startAt: toInstant(localStartAt), localStartAt };
-  const play = { durationMin: 10, toy: 'wand', mood: 'happy', note: '' };
-  return logSessions({ catIds: ['miso'], ...start, ...play }, null);
+  return logSessions(buildSessionInput(localStartAt), null);
 }
 
 /** Returns a thunk that replaces the slots of Miso. */

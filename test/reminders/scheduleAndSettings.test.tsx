@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildPrefs, buildSession, buildSlot, toInstant } from '../support/builders';
+import { buildPrefs, buildSession, buildSlot, toInstant, TWO_CATS } from '../support/builders';
 import { advanceClock, launchApp, pressNotificationAction } from '../support/launchApp';
 import {
   chooseDateOrTime,
@@ -8,7 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/userActions';
-import { listPendingTimes, TWO_CATS } from './reminderHelpers';
+import { listPendingTimes, TWO_CAT_RECORDS } from './reminderHelpers';
 
 describe('the Schedule screen', () => {
   async function openSchedule(catName) {
@@ -71,7 +71,7 @@ describe('the Schedule screen', () => {
 
   it('copies the schedule of another cat', async () => {
     const services = await launchApp({
-      cats: TWO_CATS.cats,
+      cats: TWO_CATS,
       slots: [buildSlot('17:15')],
       prefs: [buildPrefs({ sound: 'purr' })],
     });
@@ -127,7 +127,7 @@ describe('the reminder settings', () => {
   });
 
   it('combine cats into one reminder whose "Log it" preselects them', async () => {
-    const services = await launchAtSettings(TWO_CATS);
+    const services = await launchAtSettings(TWO_CAT_RECORDS);
 
     await pressControl('switch', /^Combine reminders/);
     await advanceClock(services, '2027-03-01T18:00');

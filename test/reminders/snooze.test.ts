@@ -7,7 +7,7 @@ import {
   listPendingOfType,
   logSessionAt,
   saveSlots,
-  TWO_CATS,
+  TWO_CAT_RECORDS,
 } from './reminderHelpers';
 
 const QUIET_SETTINGS = { quietEnabled: true, quietStart: '18:10', quietEnd: '07:00' };
@@ -39,7 +39,7 @@ describe('a snooze', () => {
   });
 
   it('leaves every other reminder unchanged', async () => {
-    const { notifications, reminder } = await launchAtReminder(TWO_CATS);
+    const { notifications, reminder } = await launchAtReminder(TWO_CAT_RECORDS);
     const expectedReminders = await notifications.listPending();
 
     await notifications.pressAction(reminder.id, 'snooze');
@@ -124,7 +124,7 @@ describe('a snooze', () => {
 
   it('of a combined reminder stays for the cat that has not played', async () => {
     const { notifications, store, reminder } = await launchAtReminder({
-      ...TWO_CATS,
+      ...TWO_CAT_RECORDS,
       settings: { combineReminders: true },
     });
     await notifications.pressAction(reminder.id, 'snooze');

@@ -10,7 +10,7 @@ import {
   listPendingTimes,
   logSessionAt,
   saveSlots,
-  TWO_CATS,
+  TWO_CAT_RECORDS,
 } from './reminderHelpers';
 
 describe('a rebuild', () => {
@@ -135,7 +135,7 @@ describe('a pause', () => {
 
 describe('a logged session', () => {
   it('removes the displayed reminder of its own cat only', async () => {
-    const { notifications, store } = await launchAtReminder(TWO_CATS);
+    const { notifications, store } = await launchAtReminder(TWO_CAT_RECORDS);
 
     await store.runThunk(logSessionAt('2027-03-01T18:00'));
 
@@ -144,7 +144,7 @@ describe('a logged session', () => {
 
   it('leaves a combined reminder that another cat still needs', async () => {
     const { notifications, store, reminder } = await launchAtReminder({
-      ...TWO_CATS,
+      ...TWO_CAT_RECORDS,
       settings: { combineReminders: true },
     });
 

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { deleteCat } from '../../src/redux/thunks/cats';
 import { setAppState } from '../nativeModules/appState';
-import { buildCat, buildPrefs, buildSession, buildSlot } from '../support/builders';
+import { buildPrefs, buildSession, buildSlot, TWO_CATS } from '../support/builders';
 import { createTestServices } from '../support/createTestServices';
 import {
   advanceClock,
@@ -12,7 +12,7 @@ import {
   runAndSettle,
 } from '../support/launchApp';
 import { pressButton, pressControl } from '../support/userActions';
-import { launchAtReminder, listPendingTimes, TWO_CATS } from './reminderHelpers';
+import { launchAtReminder, listPendingTimes, TWO_CAT_RECORDS } from './reminderHelpers';
 
 const slots = [buildSlot('18:00')];
 
@@ -27,7 +27,7 @@ describe('the countdown', () => {
   });
 
   it('is absent for a selected cat with no reminders', async () => {
-    await launchApp({ cats: TWO_CATS.cats, slots });
+    await launchApp({ cats: TWO_CATS, slots });
 
     await pressControl('radio', 'Otto');
 
@@ -94,7 +94,7 @@ describe('an unanswered playtime', () => {
   it('makes "Log play" preselect its cat while it is recent', async () => {
     await launchApp({
       time: '2027-03-01T17:05',
-      cats: [buildCat('Miso'), buildCat('Otto')],
+      cats: TWO_CATS,
       slots: [buildSlot('18:00'), buildSlot('17:00', { catId: 'otto' })],
     });
 
@@ -140,7 +140,7 @@ describe('"Log it"', () => {
   });
 
   it('opens Today for a deleted cat', async () => {
-    const { services, store } = await launchAtReminder(TWO_CATS);
+    const { services, store } = await launchAtReminder(TWO_CAT_RECORDS);
     await store.runThunk(deleteCat('otto'));
     services.stopProcess();
     await renderApp(services);

@@ -36,6 +36,8 @@ export function buildCat(name = 'Miso', fields = {}) {
   };
 }
 
+export const TWO_CATS = [buildCat('Miso'), buildCat('Otto')];
+
 /** Returns an enabled, daily slot whose id is `<catId>-<kind>`. */
 export function buildSlot(time, { catId = 'miso', kind = 'afterWork', ...fields } = {}) {
   return {
@@ -69,6 +71,20 @@ export function buildSession(localStartAt, { catId = 'miso', ...fields } = {}) {
     fromReminderSlotId: null,
     createdAt: startAt,
     updatedAt: startAt,
+    ...fields,
+  };
+}
+
+/** Returns the validated values of a session form. */
+export function buildSessionInput(localStartAt, fields = {}) {
+  return {
+    catIds: ['miso'],
+    startAt: toInstant(localStartAt),
+    localStartAt,
+    durationMin: 10,
+    toy: 'wand',
+    mood: 'happy',
+    note: '',
     ...fields,
   };
 }

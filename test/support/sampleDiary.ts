@@ -1,8 +1,3 @@
-import { noop, omit } from 'es-toolkit';
-import { listAllSessions } from '../../src/domain/sessionQueries';
-import { createBackupFile, shareBackupFile } from '../../src/redux/thunks/backup';
-import { pickBackupFile, restoreBackup, stageBackup } from '../../src/redux/thunks/restore';
-import { getPhotoPath } from '../../src/storage/photoFiles';
 import { buildCat, buildPrefs, buildSession, buildSlot } from './builders';
 import { createTestServices } from './createTestServices';
 import { launchStore } from './launchStore';
@@ -34,42 +29,4 @@ export async function launchPhone(records = SAMPLE_DIARY, storedValues = {}) {
   const services = await createTestServices(records);
   await services.storage.setMany(storedValues);
   return { services, store: await launchStore(services) };
-}
-
-/** Makes and shares a backup, and returns the bytes of its zip file. */
-export async function exportArchive({ services, store }) {
-  await store.runThunk(shareBackupFile(await store.runThunk(createBackupFile(noop))));
-  return services.documents.sharedFiles.at(-1).bytes;
-}
-
-export async function stageArchive({ services, store }, archiveBytes) {
-  services.documents.setNextArchive(archiveBytes);
-  return store.runThunk(stageBackup(await store.runThunk(pickBackupFile()), noop));
-}
-
-export async function restoreArchive(phone, archiveBytes) {
-  await phone.store.runThunk(restoreBackup(await stageArchive(phone, archiveBytes), noop));
-}
-
-/** Returns the loaded records with each photo's bytes instead of its name. Throws if one is lost. */
-export function readDiary({ services: { files }, store }) {
-  const { cats, sessionsByMonth, slots, prefs, awards, settings } = store.getData();
-  const inlinePhoto = ({ photoUri, ...record }) => ({
-    ...record,
-    photo: photoUri && [...files.readBytes(getPhotoPath(files, photoUri))],
-  });
-  return {
-    cats: cats.map(inlinePhoto),
-    sessions: listAllSessions(sessionsByMonth).map(inlinePhoto),
-    slots,
-    prefs,
-    awards,
-    settings: omit(settings, ['lastBackupAt']),
-  };
-}
-
-export function listPhotoFiles({ files }) {
-  return [...files.contents.keys()]
-    .filter(path => path.startsWith(files.photoDirectory))
-    .map(path => path.split('/').at(-1));
 }

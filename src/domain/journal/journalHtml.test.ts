@@ -1,4 +1,4 @@
-import { buildCat, buildSession } from '../../../test/support/builders';
+import { buildCat, buildSession, TWO_CATS } from '../../../test/support/builders';
 import { buildTestJournal } from '../../../test/support/buildTestJournal';
 import { COAT_PALETTES } from '../artwork/coats';
 import { buildJournalHtml } from './journalHtml';
@@ -14,7 +14,7 @@ const stripTags = html => html.replace(/<[^>]+>/g, ' ').replace(/\s+/g, ' ');
 describe('buildJournalHtml', () => {
   it('lists each day with its total, and each entry with its cat and fields', () => {
     const html = buildHtml({
-      cats: [buildCat('Miso'), buildCat('Otto')],
+      cats: TWO_CATS,
       sessions: [
         buildSession('2027-03-01T09:00', { note: 'Backflip' }),
         buildSession('2027-03-01T18:05', {

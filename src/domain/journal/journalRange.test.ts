@@ -1,4 +1,4 @@
-import { buildCat, buildData, buildSession } from '../../../test/support/builders';
+import { buildData, buildSession, TWO_CATS } from '../../../test/support/builders';
 import { changeEndDate, changeStartDate, formatJournalRange, resolveRange } from './journalRange';
 
 const TODAY = '2027-03-07';
@@ -16,7 +16,7 @@ describe('resolveRange', () => {
 
   it('starts allTime at the first session of the selected cat', () => {
     const { sessionsByMonth } = buildData({
-      cats: [buildCat('Miso'), buildCat('Otto')],
+      cats: TWO_CATS,
       sessions: [
         buildSession('2026-05-01T09:00'),
         buildSession('2026-08-09T09:00', { catId: 'otto' }),

@@ -1,9 +1,9 @@
 import {
-  buildCat,
   buildData,
   buildDeviceTime,
   buildSlot,
   toInstant,
+  TWO_CATS,
 } from '../../../test/support/builders';
 import { findNextReminder } from './nextReminder';
 
@@ -19,7 +19,7 @@ describe('findNextReminder', () => {
       buildSlot(`${10 + index}:00`, { id: `hourly-${index}`, kind: 'custom' }),
     );
     const data = buildData({
-      cats: [buildCat('Miso'), buildCat('Otto')],
+      cats: TWO_CATS,
       slots: [...hourlySlots, buildSlot('18:00', { catId: 'otto', weekdays: [0] })],
     });
 

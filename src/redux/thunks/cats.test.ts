@@ -5,8 +5,7 @@ import {
   buildSlot,
   toInstant,
 } from '../../../test/support/builders';
-import { createTestServices } from '../../../test/support/createTestServices';
-import { launchStore } from '../../../test/support/launchStore';
+import { launchPhone } from '../../../test/support/sampleDiary';
 import {
   listFileNames,
   readStoredData,
@@ -34,14 +33,9 @@ const RECORDS = {
 
 const INPUT = { name: 'Fig', coat: 'black', energy: 'Chill', dailyGoalMin: 20 };
 
-async function launchWithRecords() {
-  const services = await createTestServices(RECORDS);
-  return { services, store: await launchStore(services) };
-}
-
 describe('addCat', () => {
   it('stores the photo under a name relative to the photo directory', async () => {
-    const { services, store } = await launchWithRecords();
+    const { services, store } = await launchPhone(RECORDS);
     const { files } = services;
     const { path } = await pickPhoto(services, 'library');
 
@@ -53,7 +47,7 @@ describe('addCat', () => {
   });
 
   it('stores a name of 30 emoji that the next launch can read', async () => {
-    const { services, store } = await launchWithRecords();
+    const { services, store } = await launchPhone(RECORDS);
     const name = '🐈‍⬛'.repeat(30);
 
     await store.runThunk(addCat({ ...INPUT, name }, null));
@@ -62,7 +56,7 @@ describe('addCat', () => {
   });
 
   it('reuses the chart color of a deleted cat', async () => {
-    const { store } = await launchWithRecords();
+    const { store } = await launchPhone(RECORDS);
     await store.runThunk(deleteCat('miso'));
 
     await store.runThunk(addCat(INPUT, null));
@@ -76,7 +70,7 @@ describe('addCat', () => {
 
 describe('editCat', () => {
   it('deletes the file of a removed photo', async () => {
-    const { services, store } = await launchWithRecords();
+    const { services, store } = await launchPhone(RECORDS);
 
     await store.runThunk(editCat('miso', INPUT, null));
 
@@ -86,7 +80,7 @@ describe('editCat', () => {
 
 describe('setCatArchived', () => {
   it('keeps the schedule and stickers', async () => {
-    const { services, store } = await launchWithRecords();
+    const { services, store } = await launchPhone(RECORDS);
 
     await store.runThunk(setCatArchived('miso', true));
 
@@ -100,7 +94,7 @@ describe('setCatArchived', () => {
 
 describe('deleteCat', () => {
   it('removes the sessions, photos, reminders and stickers of that cat only', async () => {
-    const { services, store } = await launchWithRecords();
+    const { services, store } = await launchPhone(RECORDS);
 
     await store.runThunk(deleteCat('miso'));
 

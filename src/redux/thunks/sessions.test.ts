@@ -1,43 +1,30 @@
-import { buildCat, buildSession, toInstant } from '../../../test/support/builders';
-import { createTestServices } from '../../../test/support/createTestServices';
-import { launchStore } from '../../../test/support/launchStore';
-import { readStoredData, readStoredSessions } from '../../../test/support/storedRecords';
+import {
+  buildSession,
+  buildSessionInput,
+  toInstant,
+  TWO_CATS,
+} from '../../../test/support/builders';
+import { launchPhone } from '../../../test/support/sampleDiary';
+import {
+  listPhotoFiles,
+  readStoredData,
+  readStoredSessions,
+} from '../../../test/support/storedRecords';
 import { pickPhoto } from '../../storage/photoFiles';
 import { editSession, logSessions } from './sessions';
 
-async function launchWithSessions(sessions = []) {
-  const services = await createTestServices({
-    cats: [buildCat('Miso'), buildCat('Otto')],
-    sessions,
-  });
-  return { services, store: await launchStore(services) };
-}
-
-function buildInput(localStartAt, fields = {}) {
-  return {
-    catIds: ['miso'],
-    startAt: toInstant(localStartAt),
-    localStartAt,
-    durationMin: 10,
-    toy: 'wand',
-    mood: 'happy',
-    note: '',
-    ...fields,
-  };
-}
+const launchWithSessions = (sessions = []) => launchPhone({ cats: TWO_CATS, sessions });
 
 const takePhoto = async services => ({
   kind: 'temporary',
   path: (await pickPhoto(services, 'camera')).path,
 });
 
-const listPhotos = ({ files }) => files.listFiles(files.photoDirectory);
-
 const listAwards = store =>
   store.getData().awards.map(({ catId, stickerKey }) => `${catId} ${stickerKey}`);
 
 describe('playing together', () => {
-  const sharedInput = buildInput('2027-03-01T09:00', { catIds: ['miso', 'otto'] });
+  const sharedInput = buildSessionInput('2027-03-01T09:00', { catIds: ['miso', 'otto'] });
 
   it('stores no session and no photo when the write fails', async () => {
     const { services, store } = await launchWithSessions();
@@ -47,7 +34,7 @@ describe('playing together', () => {
     await expect(store.runThunk(logSessions(sharedInput, photo))).rejects.toThrow('write failure');
 
     expect(await readStoredSessions(services)).toEqual([]);
-    expect(await listPhotos(services)).toEqual([]);
+    expect(listPhotoFiles(services)).toEqual([]);
   });
 
   it('awards each cat its own sticker', async () => {
@@ -80,7 +67,7 @@ describe('playing together', () => {
 
     await store.runThunk(editSession(misoSession.id, { ...sharedInput, catIds: ['miso'] }, null));
 
-    expect(await listPhotos(services)).toEqual([ottoSession.photoUri]);
+    expect(listPhotoFiles(services)).toEqual([ottoSession.photoUri]);
   });
 });
 
@@ -89,7 +76,7 @@ describe('logSessions', () => {
     const { services, store } = await launchWithSessions();
     const note = '🐈‍⬛'.repeat(500);
 
-    await store.runThunk(logSessions(buildInput('2027-03-01T09:00', { note }), null));
+    await store.runThunk(logSessions(buildSessionInput('2027-03-01T09:00', { note }), null));
 
     expect(await readStoredSessions(services)).toMatchObject([{ note }]);
   });
@@ -100,7 +87,7 @@ describe('editSession', () => {
     photoUri: 'play.jpg',
     fromReminderSlotId: 'miso-morning',
   });
-  const input = buildInput(session.localStartAt);
+  const input = buildSessionInput(session.localStartAt);
   const storedPhoto = { kind: 'stored', photoUri: 'play.jpg' };
 
   it('changes only the edited field and updatedAt', async () => {
@@ -111,13 +98,15 @@ describe('editSession', () => {
     expect(await readStoredSessions(services)).toEqual([
       { ...session, toy: 'ball', updatedAt: toInstant('2027-03-01T12:00') },
     ]);
-    expect(await listPhotos(services)).toEqual(['play.jpg']);
+    expect(listPhotoFiles(services)).toEqual(['play.jpg']);
   });
 
   it('moves a session to another month', async () => {
     const { services, store } = await launchWithSessions([session]);
 
-    await store.runThunk(editSession(session.id, buildInput('2027-02-28T09:00'), storedPhoto));
+    await store.runThunk(
+      editSession(session.id, buildSessionInput('2027-02-28T09:00'), storedPhoto),
+    );
 
     expect((await readStoredData(services)).sessionsByMonth).toEqual({
       '2027-02': [expect.objectContaining({ id: session.id })],
@@ -149,20 +138,24 @@ describe('editSession', () => {
 
     const [{ photoUri }] = await readStoredSessions(services);
     expect(photoUri).not.toBe('play.jpg');
-    expect(await listPhotos(services)).toEqual([photoUri]);
+    expect(listPhotoFiles(services)).toEqual([photoUri]);
   });
 
   it('awards a sticker that the edit earns', async () => {
     const { store } = await launchWithSessions([session]);
 
-    await store.runThunk(editSession(session.id, buildInput('2027-03-01T04:00'), storedPhoto));
+    await store.runThunk(
+      editSession(session.id, buildSessionInput('2027-03-01T04:00'), storedPhoto),
+    );
 
     expect(listAwards(store)).toContain('miso nightOwl');
   });
 
   it('never takes a sticker back', async () => {
     const { store } = await launchWithSessions([session]);
-    await store.runThunk(editSession(session.id, buildInput('2027-03-01T04:00'), storedPhoto));
+    await store.runThunk(
+      editSession(session.id, buildSessionInput('2027-03-01T04:00'), storedPhoto),
+    );
 
     await store.runThunk(editSession(session.id, input, storedPhoto));
 

@@ -1,5 +1,9 @@
-import { pick } from 'es-toolkit';
-import { buildCat, buildSession, toInstant } from '../../../test/support/builders';
+import {
+  buildSession,
+  buildSessionInput,
+  toInstant,
+  TWO_CATS,
+} from '../../../test/support/builders';
 import { createTestServices } from '../../../test/support/createTestServices';
 import { launchStore } from '../../../test/support/launchStore';
 import { createTimer, pauseTimer } from '../../domain/playTimer';
@@ -11,8 +15,7 @@ const TIMER = createTimer(['miso', 'otto'], 'laser', Date.parse(toInstant('2027-
 const SESSION = buildSession('2027-03-01T09:00', { toy: 'ball' });
 
 async function launchWithTimer(timer) {
-  const cats = [buildCat('Miso'), buildCat('Otto')];
-  return launchStore(await createTestServices({ cats, sessions: [SESSION], timer }));
+  return launchStore(await createTestServices({ cats: TWO_CATS, sessions: [SESSION], timer }));
 }
 
 describe('the stored timer', () => {
@@ -42,9 +45,8 @@ describe('the stored timer', () => {
 
   it('keeps running when an unrelated session is logged', async () => {
     const store = await launchWithTimer(TIMER);
-    const fields = pick(SESSION, ['startAt', 'localStartAt', 'durationMin', 'toy', 'mood', 'note']);
 
-    await store.runThunk(logSessions({ ...fields, catIds: ['miso'] }, null));
+    await store.runThunk(logSessions(buildSessionInput('2027-03-01T09:00'), null));
 
     expect(store.getData().timer).toEqual(TIMER);
   });
