@@ -8,7 +8,7 @@ import {
   pressControl,
 } from './support/userActions';
 
-test('a newcomer adds a cat, snoozes a reminder, logs from it and keeps the streak', async ({
+test('a new owner adds a cat, snoozes a reminder, logs from it and keeps the streak', async ({
   page,
   preview,
 }) => {

@@ -29,7 +29,7 @@ describe('a typed duration', () => {
 });
 
 describe('a typed name', () => {
-  it('loses surrounding and repeated whitespace', () => {
+  it('has its whitespace trimmed and collapsed', () => {
     expect(nameInputSchema.parse(' Sir \n Miso\u00a0')).toBe('Sir Miso');
   });
 
@@ -41,7 +41,7 @@ describe('a typed name', () => {
     expect(nameInputSchema.parse('🐈‍⬛'.repeat(30))).toBe('🐈‍⬛'.repeat(30));
   });
 
-  it('is refused at 31 characters', () => {
+  it('is rejected at 31 characters', () => {
     expect(getMessage(nameInputSchema, 'a'.repeat(31))).toMatch(/30 characters or fewer/);
   });
 });
@@ -55,7 +55,7 @@ describe('a typed note', () => {
     expect(noteInputSchema.parse('🐈‍⬛'.repeat(500))).toBe('🐈‍⬛'.repeat(500));
   });
 
-  it('is refused at 501 characters', () => {
+  it('is rejected at 501 characters', () => {
     expect(getMessage(noteInputSchema, 'a'.repeat(501))).toMatch(/500 characters or fewer/);
   });
 });

@@ -7,7 +7,7 @@ const TIMER = createTimer(['miso'], 'ball', START_TIME);
 const addMinutes = minutes => START_TIME + minutes * MINUTE_MS;
 
 describe('the elapsed time', () => {
-  it('stands still during a pause', () => {
+  it('is constant during a pause', () => {
     expect(getElapsedMs(pauseTimer(TIMER, addMinutes(2)), addMinutes(9))).toBe(2 * MINUTE_MS);
   });
 

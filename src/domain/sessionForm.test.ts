@@ -15,7 +15,7 @@ describe('the session form at 12:00', () => {
     expect(validateField('startAt', toInstant('2027-03-01T12:05'))).toBeUndefined();
   });
 
-  it('refuses a start at 12:06', () => {
+  it('rejects a start at 12:06', () => {
     expect(validateField('startAt', toInstant('2027-03-01T12:06'))).toMatch(/in the future/);
   });
 

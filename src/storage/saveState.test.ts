@@ -7,7 +7,7 @@ import { replaceState, saveState } from './saveState';
 
 const DATA = buildData({ sessions: [buildSession('2027-01-10T18:00')] });
 
-test('saveState writes only the month that changed', async () => {
+it('saves only the month that changed', async () => {
   const storage = createFakeStorage();
   const sessionsByMonth = addSessions(DATA.sessionsByMonth, [buildSession('2027-02-10T18:00')]);
 
@@ -16,7 +16,7 @@ test('saveState writes only the month that changed', async () => {
   expect(await storage.getAllKeys()).toEqual(['sessions/2027-02', 'schemaVersion']);
 });
 
-test('saveState writes nothing when no reference changed', async () => {
+it('saves nothing when no reference changed', async () => {
   const storage = createFakeStorage();
 
   await saveState(storage, DATA, { ...DATA });
@@ -24,7 +24,7 @@ test('saveState writes nothing when no reference changed', async () => {
   expect(await storage.getAllKeys()).toEqual([]);
 });
 
-test('replaceState empties the key that continued an unreadable month', async () => {
+it('empties the continuation key of an unreadable month when the state is replaced', async () => {
   const storage = createFakeStorage();
   await saveState(storage, EMPTY_DATA, DATA, ['sessions/2027-01']);
 

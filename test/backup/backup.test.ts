@@ -7,7 +7,7 @@ import { exportArchive, stageArchive } from '../support/backupActions';
 import { buildSession, DEFAULT_TIME, toInstant } from '../support/builders';
 import { launchPhone, SAMPLE_DIARY } from '../support/sampleDiary';
 
-test('a backup holds one JSON file and every photo', async () => {
+it('archives one JSON file and every photo', async () => {
   const archive = await exportArchive(await launchPhone());
 
   expect(Object.keys(unzipSync(archive)).sort()).toEqual([
@@ -18,7 +18,7 @@ test('a backup holds one JSON file and every photo', async () => {
   ]);
 });
 
-test('the shared file is a zip named after the local date', async () => {
+it('shares a zip named after the local date', async () => {
   const phone = await launchPhone({ time: '2027-03-01T23:30' });
 
   await exportArchive(phone);
@@ -31,7 +31,7 @@ test('the shared file is a zip named after the local date', async () => {
   ]);
 });
 
-test('a shared backup records its time', async () => {
+it('sets lastBackupAt when the backup is shared', async () => {
   const phone = await launchPhone();
 
   await exportArchive(phone);
@@ -39,7 +39,7 @@ test('a shared backup records its time', async () => {
   expect(phone.store.getData().settings.lastBackupAt).toBe(toInstant(DEFAULT_TIME));
 });
 
-test('a cancelled share does not count as a backup', async () => {
+it('leaves lastBackupAt unchanged when the share is cancelled', async () => {
   const phone = await launchPhone();
   phone.services.documents.setNextShareResult('cancelled');
 
@@ -48,7 +48,7 @@ test('a cancelled share does not count as a backup', async () => {
   expect(phone.store.getData().settings.lastBackupAt).toBeNull();
 });
 
-test('an open share sheet does not block other commands', async () => {
+it('runs other commands while the share sheet is open', async () => {
   const { services, store } = await launchPhone();
   jest.spyOn(services.documents, 'shareFile').mockReturnValue(new Promise(noop));
   store.dispatch(shareBackupFile(await store.runThunk(createBackupFile(noop))));
@@ -58,7 +58,7 @@ test('an open share sheet does not block other commands', async () => {
   expect(store.getData().settings.accent).toBe('pink');
 });
 
-test('progress rises to 1 without going back', async () => {
+it('reports monotonic progress that ends at 1', async () => {
   const { store } = await launchPhone();
   const fractions = [];
 
@@ -68,7 +68,7 @@ test('progress rises to 1 without going back', async () => {
   expect(fractions.at(-1)).toBe(1);
 });
 
-test('a photo that is gone from the phone is counted as missing', async () => {
+it('counts a photo whose file is deleted as missing', async () => {
   const { services, store } = await launchPhone();
   await services.files.deletePath(getPhotoPath(services.files, 'miso.jpg'));
 
@@ -77,7 +77,7 @@ test('a photo that is gone from the phone is counted as missing', async () => {
   expect(file).toMatchObject({ photoCount: 2, missingPhotoCount: 1 });
 });
 
-test('a backup made while a month is unreadable names that month', async () => {
+it('records an unreadable month in the backup', async () => {
   const phone = await launchPhone(SAMPLE_DIARY, { 'sessions/2027-01': '[{"id":' });
 
   const { backup } = await stageArchive(phone, await exportArchive(phone));
@@ -85,7 +85,7 @@ test('a backup made while a month is unreadable names that month', async () => {
   expect(backup.unreadableMonths).toEqual(['2027-01']);
 });
 
-test('a backup with a record that a restore would refuse is not made', async () => {
+it('rejects a backup with a record that a restore would reject', async () => {
   const { store } = await launchPhone({
     sessions: [buildSession('2027-01-10T18:00', { catId: 'unknown' })],
   });
@@ -93,7 +93,7 @@ test('a backup with a record that a restore would refuse is not made', async () 
   await expect(store.runThunk(createBackupFile(noop))).rejects.toThrow('missingCat');
 });
 
-test('a backup past the size limit of a restore is not made', async () => {
+it('rejects a backup that exceeds the size limit of a restore', async () => {
   const { services, store } = await launchPhone();
   jest
     .spyOn(services.archiver, 'listEntries')

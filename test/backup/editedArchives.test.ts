@@ -34,8 +34,8 @@ const ACCEPTED_ARCHIVES = {
   'with an unknown field': () => editBackup(({ sessions }) => (sessions[0].weather = 'rain')),
 };
 
-test.each(Object.entries(ACCEPTED_ARCHIVES))(
-  'a backup %s restores whole',
+it.each(Object.entries(ACCEPTED_ARCHIVES))(
+  'restores every record of a backup %s',
   async (_, buildArchive) => {
     const phone = await launchPhone(OTHER_DIARY);
 
@@ -45,7 +45,7 @@ test.each(Object.entries(ACCEPTED_ARCHIVES))(
   },
 );
 
-test('backslash separators restore when the extractor turns them into directories', async () => {
+it('restores entries with backslash separators when the extractor turns them into directories', async () => {
   const phone = await launchPhone(OTHER_DIARY);
   const { archiver } = phone.services;
   const { listEntries } = archiver;
@@ -57,14 +57,14 @@ test('backslash separators restore when the extractor turns them into directorie
   expect(readDiary(phone)).toEqual(readDiary(await launchPhone()));
 });
 
-test('JSON that starts with a byte order mark is parsed', async () => {
+it('parses JSON that starts with a byte order mark', async () => {
   const phone = await launchPhone();
   const { backup } = await stageArchive(phone, await exportArchive(phone));
 
   expect(parseBackupJson(`\uFEFF${JSON.stringify(backup)}`)).toEqual(backup);
 });
 
-test.each([
+it.each([
   [
     'a truncated zip',
     'didn’t finish downloading',
@@ -139,7 +139,7 @@ test.each([
     'outside the backup',
     () => rezipArchive(files => ({ ...files, '../miso.jpg': OTHER_BYTES })),
   ],
-])('%s is refused with "%s" and changes nothing', async (_, expectedMessage, buildArchive) => {
+])('rejects %s with "%s" and changes nothing', async (_, expectedMessage, buildArchive) => {
   const phone = await launchPhone(OTHER_DIARY);
   const { storage, files } = phone.services;
   const previousEntries = [...storage.values, ...files.contents];
@@ -150,11 +150,11 @@ test.each([
   expect([...storage.values, ...files.contents]).toEqual(previousEntries);
 });
 
-test.each([
+it.each([
   ['100 MB', 100_000_001, 0],
   ['20 GB', 1, 20_000_000_000],
 ])(
-  'a backup past the %s limit is refused before it is extracted',
+  'rejects a backup that exceeds the %s limit before extracting it',
   async (limit, jsonBytes, photoBytes) => {
     const phone = await launchPhone();
     const { archiver } = phone.services;

@@ -22,7 +22,7 @@ beforeAll(async () => {
   backedUpDiary = readDiary(phone);
 });
 
-test('after a restart, the phone holds the backup and none of its previous months', async () => {
+it('loads the backup and none of the previous months after a restart', async () => {
   const phone = await launchPhone(OTHER_DIARY);
 
   await restoreArchive(phone, archive);
@@ -31,7 +31,7 @@ test('after a restart, the phone holds the backup and none of its previous month
   expect(readDiary(phone)).toEqual(backedUpDiary);
 });
 
-test('only the restored photos remain as files', async () => {
+it('leaves no file other than the restored photos', async () => {
   const phone = await launchPhone(OTHER_DIARY);
 
   await restoreArchive(phone, archive);
@@ -40,7 +40,7 @@ test('only the restored photos remain as files', async () => {
   expect(phone.services.files.contents.size).toBe(3);
 });
 
-test('the photo of a pending undo is deleted', async () => {
+it('deletes the photo of a pending undo', async () => {
   const phone = await launchPhone(OTHER_DIARY);
   await phone.store.runThunk(deleteSession('fig-play'));
 
@@ -49,7 +49,7 @@ test('the photo of a pending undo is deleted', async () => {
   expect(listPhotoFiles(phone.services)).not.toContain('january.jpg');
 });
 
-test('reminders are rebuilt for the restored cats', async () => {
+it('rebuilds the reminders for the restored cats', async () => {
   const phone = await launchPhone(OTHER_DIARY);
 
   await restoreArchive(phone, archive);
@@ -58,7 +58,7 @@ test('reminders are rebuilt for the restored cats', async () => {
   expect(uniq(pending.map(({ targets }) => targets[0].catId))).toEqual(['miso']);
 });
 
-test('a reminder that the backup also plans is not cancelled', async () => {
+it('does not cancel a reminder that the backup also plans', async () => {
   const phone = await launchPhone();
   const cancel = jest.spyOn(phone.services.notifications, 'cancel');
   const cancelAll = jest.spyOn(phone.services.notifications, 'cancelAll');
@@ -69,7 +69,7 @@ test('a reminder that the backup also plans is not cancelled', async () => {
   expect(cancelAll).not.toHaveBeenCalled();
 });
 
-test('a new phone finishes onboarding but still has to ask for notifications', async () => {
+it('completes onboarding on a fresh install without restoring the notification permission', async () => {
   const phone = await launchPhone({ isFreshInstall: true });
 
   await restoreArchive(phone, archive);
@@ -81,7 +81,7 @@ test('a new phone finishes onboarding but still has to ask for notifications', a
   });
 });
 
-test('a running timer is discarded', async () => {
+it('discards a running timer', async () => {
   const phone = await launchPhone(OTHER_DIARY);
   await phone.store.runThunk(startPlayTimer('fig'));
 
@@ -90,7 +90,7 @@ test('a running timer is discarded', async () => {
   expect((await launchStore(phone.services)).getData().timer).toBeNull();
 });
 
-test('a missing photo is counted before the restore', async () => {
+it('counts a missing photo before the restore', async () => {
   const editedArchive = await rezipArchive(files => omit(files, ['photos/january.jpg']));
 
   const extractedBackup = await stageArchive(await launchPhone(), editedArchive);
@@ -98,7 +98,7 @@ test('a missing photo is counted before the restore', async () => {
   expect(extractedBackup).toMatchObject({ photoCount: 2, missingPhotoCount: 1 });
 });
 
-test('a session whose photo is missing is restored without one', async () => {
+it('restores a session without its missing photo', async () => {
   const phone = await launchPhone(OTHER_DIARY);
 
   await restoreArchive(phone, await rezipArchive(files => omit(files, ['photos/january.jpg'])));
@@ -106,7 +106,7 @@ test('a session whose photo is missing is restored without one', async () => {
   expect(readDiary(phone).sessions.at(-1)).toMatchObject({ id: 'january', photo: null });
 });
 
-test('two records that name one photo each get a file', async () => {
+it('copies a photo once for each record that refers to it', async () => {
   const phone = await launchPhone(OTHER_DIARY);
 
   await restoreArchive(phone, await editBackup(({ cats }) => (cats[1].photoUri = 'miso.jpg')));
@@ -114,7 +114,7 @@ test('two records that name one photo each get a file', async () => {
   expect(listPhotoFiles(phone.services)).toHaveLength(4);
 });
 
-test('cancelling at the confirmation leaves no staged file', async () => {
+it('leaves no staged file when the confirmation is cancelled', async () => {
   const phone = await launchPhone(OTHER_DIARY);
   const previousFiles = new Map(phone.services.files.contents);
   await stageArchive(phone, archive);
@@ -124,7 +124,7 @@ test('cancelling at the confirmation leaves no staged file', async () => {
   expect(phone.services.files.contents).toEqual(previousFiles);
 });
 
-test('an open picker does not block other commands', async () => {
+it('runs other commands while the picker is open', async () => {
   const { services, store } = await launchPhone();
   jest.spyOn(services.documents, 'pickArchive').mockReturnValue(new Promise(noop));
   store.dispatch(pickBackupFile());
@@ -134,7 +134,7 @@ test('an open picker does not block other commands', async () => {
   expect(store.getData().settings.accent).toBe('pink');
 });
 
-test('the cleanup at start does not delete a file that is picked at once', async () => {
+it('keeps a file that is picked before the startup cleanup has finished', async () => {
   const services = await createTestServices();
   services.documents.setNextArchive(archive);
   const store = startStore(services);
@@ -158,19 +158,19 @@ describe.each([
     phone.store = await launchStore(phone.services);
   });
 
-  test('opens the whole backup', () => {
+  it('loads every record of the backup', () => {
     expect(readDiary(phone)).toEqual(backedUpDiary);
     expect(phone.store.getState().runtime.unreadableKeys).toEqual([]);
   });
 
-  test('quarantines the value', () => {
+  it('quarantines the value', () => {
     expect([...phone.services.storage.values]).toContainEqual([
       expect.stringMatching(`^quarantine/.+/${key}$`),
       value,
     ]);
   });
 
-  test('keeps the photos of that value through a second restore and its sweep', async () => {
+  it('keeps the photos of that value through a second restore and its sweep', async () => {
     await restoreArchive(phone, archive);
     await launchStore(phone.services);
 

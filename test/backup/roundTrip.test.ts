@@ -65,7 +65,7 @@ async function launchHome({ seed, cats, sessions, settings }) {
   return phone;
 }
 
-test('backup then restore gives the same records and photo bytes', async () => {
+it('restores the same records and photo bytes that were backed up', async () => {
   const property = fc.asyncProperty(homeArbitrary, async home => {
     const oldPhone = await launchHome(home);
     const newPhone = await launchPhone(OTHER_DIARY);

@@ -25,7 +25,7 @@ function expectRestoredToday() {
   expect(screen.getAllByText('Otto')).not.toHaveLength(0);
 }
 
-test('Settings shows when the last backup was made', async () => {
+it('shows the age of the last backup in Settings', async () => {
   await launchApp({ settings: { lastBackupAt: toInstant('2027-02-26T23:30') } });
 
   await pressButton('Settings');
@@ -33,7 +33,7 @@ test('Settings shows when the last backup was made', async () => {
   expect(screen.getByRole('button', { name: 'Back up, 3 days ago' })).toBeOnTheScreen();
 });
 
-test('a backup made while a month is unreadable says so', async () => {
+it('warns that a new backup omits an unreadable month', async () => {
   await launchWithUnreadableKey('sessions/2027-01');
   await pressButton('Settings');
 
@@ -42,7 +42,7 @@ test('a backup made while a month is unreadable says so', async () => {
   expect(screen.getByText(/January 2027 couldn’t be read when/)).toBeOnTheScreen();
 });
 
-test('a backup that fails can be tried again', async () => {
+it('retries a failed backup', async () => {
   const { archiver } = await launchApp(SAMPLE_DIARY);
   jest.spyOn(archiver, 'zipDirectory').mockRejectedValueOnce(new Error('ENOSPC'));
   await pressButton('Settings');
@@ -53,7 +53,7 @@ test('a backup that fails can be tried again', async () => {
   expect(screen.getByText('Your backup is ready')).toBeOnTheScreen();
 });
 
-test('the confirmation says what the backup holds, lacks and replaces', async () => {
+it('summarizes the effect of a restore in its confirmation', async () => {
   const services = await launchApp(OTHER_DIARY);
   await pressButton('Settings');
 
@@ -64,7 +64,7 @@ test('the confirmation says what the backup holds, lacks and replaces', async ()
   expect(screen.getByText(/replaces the 1 cat, 1 session.*lose 1 session/)).toBeOnTheScreen();
 });
 
-test('a restore that cannot be saved says that nothing has changed', async () => {
+it('reports that nothing has changed when the write of a restore fails', async () => {
   const services = await launchApp(OTHER_DIARY);
   await pressButton('Settings');
   await pickArchive(services);
@@ -75,7 +75,7 @@ test('a restore that cannot be saved says that nothing has changed', async () =>
   expect(screen.getByText(/free space.*Nothing on this phone has changed/)).toBeOnTheScreen();
 });
 
-test('a restore from Settings opens Today', async () => {
+it('opens Today after a restore from Settings', async () => {
   const services = await launchApp(OTHER_DIARY);
   await pressButton('Settings');
   await pickArchive(services);
@@ -85,7 +85,7 @@ test('a restore from Settings opens Today', async () => {
   expectRestoredToday();
 });
 
-test('a restore from the welcome screen opens Today', async () => {
+it('opens Today after a restore from the welcome screen', async () => {
   await pickArchive(await launchApp({ isFreshInstall: true }));
 
   await pressButton('Restore');
@@ -93,7 +93,7 @@ test('a restore from the welcome screen opens Today', async () => {
   expectRestoredToday();
 });
 
-test('a restore from the unreadable-storage screen opens Today', async () => {
+it('opens Today after a restore from the unreadable-storage screen', async () => {
   await pickArchive(await launchWithUnreadableKey('cats'));
 
   await pressButton('Replace and restore');
@@ -101,7 +101,7 @@ test('a restore from the unreadable-storage screen opens Today', async () => {
   expectRestoredToday();
 });
 
-test('a restore on a new phone asks for permission and schedules the reminders', async () => {
+it('schedules the reminders after a restore on a fresh install', async () => {
   const services = await launchApp({ isFreshInstall: true });
   await pickArchive(services);
 

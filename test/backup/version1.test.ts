@@ -7,10 +7,10 @@ import { restoreArchive } from '../support/backupActions';
 import { launchPhone } from '../support/sampleDiary';
 import { readDiary } from '../support/storedRecords';
 
-// The samples stand for data that owners have. If a test here fails, add a migration.
+// The samples are in the released format and must not change. If a test fails, add a migration.
 const readSample = path => readFileSync(`${__dirname}/version1/${path}`);
 
-test('version 1 storage opens whole', async () => {
+it('loads every record of version 1 storage', async () => {
   const values = JSON.parse(readSample('storage.json'));
   const storage = createFakeStorage();
   await storage.setMany(mapValues(values, value => JSON.stringify(value)));
@@ -25,7 +25,7 @@ test('version 1 storage opens whole', async () => {
   });
 });
 
-test('a version 1 backup restores whole', async () => {
+it('restores every record of a version 1 backup', async () => {
   const json = readSample('backup/pouncebook.json');
   const photo = readSample('backup/photos/leap.jpg');
   const archive = zipSync({

@@ -135,28 +135,25 @@ describe.each(Object.entries(COMMANDS))('%s', (_, command) => {
     newState = await restartAndReadState(phone);
   });
 
-  test('changes the state when nothing goes wrong', () => {
+  it('changes the state when no fault is injected', () => {
     expect(newState).not.toEqual(oldState);
   });
 
-  test.each([
+  it.each([
     ['failure', failAtStep],
     ['stop', stopAtStep],
-  ])(
-    'a %s at any step leaves the whole old state or the whole new one',
-    async (_fault, injectFault) => {
-      for (const [stepIndex, stepName] of stepNames.entries()) {
-        const phone = await preparePhone(command);
+  ])('is atomic under a %s at any step', async (_fault, injectFault) => {
+    for (const [stepIndex, stepName] of stepNames.entries()) {
+      const phone = await preparePhone(command);
 
-        await injectFault(phone.services, stepIndex, () => command.run(phone));
+      await injectFault(phone.services, stepIndex, () => command.run(phone));
 
-        // The step is part of the compared value so that a failure names it.
-        const step = `${stepIndex}: ${stepName}`;
-        expect([
-          { step, ...oldState },
-          { step, ...newState },
-        ]).toContainEqual({ step, ...(await restartAndReadState(phone)) });
-      }
-    },
-  );
+      // The step is part of the compared value so that a failure names it.
+      const step = `${stepIndex}: ${stepName}`;
+      expect([
+        { step, ...oldState },
+        { step, ...newState },
+      ]).toContainEqual({ step, ...(await restartAndReadState(phone)) });
+    }
+  });
 });

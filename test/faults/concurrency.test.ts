@@ -6,7 +6,7 @@ import { launchPhone } from '../support/sampleDiary';
 
 const SESSION_INPUT = buildSessionInput('2027-03-01T18:00', { catIds: ['otto'] });
 
-test('a snooze that arrives during a save loses neither', async () => {
+it('stores both a session and a snooze that arrives during its write', async () => {
   const { services, store } = await launchPhone();
   const [notification] = await services.notifications.listPending();
   services.clock.setTime(notification.fireAt);

@@ -24,7 +24,7 @@ async function advanceTime(elapsedMs) {
 
 const readSessions = () => readDiary({ services, store }).sessions;
 
-test('undo just before the timeout brings back the session and its photo', async () => {
+it('restores the session and its photo just before the timeout', async () => {
   const previousSessions = readSessions();
   await store.runThunk(deleteSession('january'));
   await advanceTime(UNDO_TIMEOUT_MS - 1);
@@ -34,7 +34,7 @@ test('undo just before the timeout brings back the session and its photo', async
   expect(readSessions()).toEqual(previousSessions);
 });
 
-test('the photo is deleted when the undo expires', async () => {
+it('deletes the photo when the undo expires', async () => {
   await store.runThunk(deleteSession('january'));
 
   await advanceTime(UNDO_TIMEOUT_MS);
@@ -42,7 +42,7 @@ test('the photo is deleted when the undo expires', async () => {
   expect(listPhotoFiles(services)).toEqual(['miso.jpg', 'february.jpg']);
 });
 
-test('an expired undo is refused', async () => {
+it('rejects an expired undo', async () => {
   await store.runThunk(deleteSession('january'));
 
   await advanceTime(UNDO_TIMEOUT_MS);
@@ -50,7 +50,7 @@ test('an expired undo is refused', async () => {
   await expect(store.runThunk(undoSessionDeletion())).rejects.toThrow('Cannot undo');
 });
 
-test('a restart during the undo period sweeps the photo', async () => {
+it('deletes the photo on a restart during the undo period', async () => {
   await store.runThunk(deleteSession('january'));
 
   await launchStore(services);
@@ -58,7 +58,7 @@ test('a restart during the undo period sweeps the photo', async () => {
   expect(listPhotoFiles(services)).toEqual(['miso.jpg', 'february.jpg']);
 });
 
-test('a second deletion deletes the photo of the first', async () => {
+it('deletes the photo of the first deletion on a second one', async () => {
   await store.runThunk(deleteSession('january'));
 
   await store.runThunk(deleteSession('february'));
@@ -66,7 +66,7 @@ test('a second deletion deletes the photo of the first', async () => {
   expect(listPhotoFiles(services)).toEqual(['miso.jpg', 'february.jpg']);
 });
 
-test('a second deletion that fails leaves the first one undoable', async () => {
+it('keeps the first deletion undoable when a second one fails', async () => {
   const previousSessions = readSessions();
   await store.runThunk(deleteSession('january'));
   services.storage.failNextWrite();
@@ -77,7 +77,7 @@ test('a second deletion that fails leaves the first one undoable', async () => {
   expect(readSessions()).toEqual(previousSessions);
 });
 
-test('undo is refused after the cat is deleted', async () => {
+it('rejects an undo after the cat is deleted', async () => {
   await store.runThunk(deleteSession('january'));
 
   await store.runThunk(deleteCat('miso'));
@@ -85,7 +85,7 @@ test('undo is refused after the cat is deleted', async () => {
   await expect(store.runThunk(undoSessionDeletion())).rejects.toThrow('Cannot undo');
 });
 
-test('undo keeps ids unique when the same reminder was logged again', async () => {
+it('keeps ids unique when the same reminder was logged again', async () => {
   const [notification] = await services.notifications.listPending();
   const quickLog = handleNotificationAction({ actionId: 'quickLog', notification });
   await store.runThunk(quickLog);

@@ -26,8 +26,8 @@ function moveSessionToJanuary(store) {
 }
 
 describe('an unreadable month', () => {
-  test.each([TRUNCATED_JSON, '', 'null', '{}', '[null]', '[{"id":1}]'])(
-    'stored as %j is reported while the other months open',
+  it.each([TRUNCATED_JSON, '', 'null', '{}', '[null]', '[{"id":1}]'])(
+    'stored as %j is reported while the other months load',
     async value => {
       const { store } = await launchWithJanuary(value);
 
@@ -36,7 +36,7 @@ describe('an unreadable month', () => {
     },
   );
 
-  test('is not overwritten by a session saved in it', async () => {
+  it('is not overwritten by a session saved in it', async () => {
     const { services, store } = await launchWithJanuary(TRUNCATED_JSON);
 
     await moveSessionToJanuary(store);
@@ -44,7 +44,7 @@ describe('an unreadable month', () => {
     expect(services.storage.values.get('sessions/2027-01')).toBe(TRUNCATED_JSON);
   });
 
-  test('keeps a session saved in it across a restart', async () => {
+  it('keeps a session saved in it across a restart', async () => {
     const { services, store } = await launchWithJanuary(TRUNCATED_JSON);
     await moveSessionToJanuary(store);
 
@@ -53,13 +53,13 @@ describe('an unreadable month', () => {
     expect(restartedStore.getData().sessionsByMonth['2027-01']).toMatchObject([{ id: 'latest' }]);
   });
 
-  test('keeps its photos', async () => {
+  it('keeps its photos', async () => {
     const { services } = await launchWithJanuary(TRUNCATED_JSON);
 
     expect(listPhotoFiles(services)).toEqual(ALL_PHOTOS);
   });
 
-  test('is erased from quarantine by "Delete all data"', async () => {
+  it('is erased from quarantine by "Delete all data"', async () => {
     const phone = await launchWithJanuary(TRUNCATED_JSON);
     await restoreArchive(phone, await exportArchive(phone));
 
@@ -77,13 +77,13 @@ describe('a failed read', () => {
     return { services, store: await launchStore(services) };
   }
 
-  test('sweeps no photo', async () => {
+  it('deletes no photo', async () => {
     const { services } = await launchWithFailedRead();
 
     expect(listPhotoFiles(services)).toEqual(ALL_PHOTOS);
   });
 
-  test('allows no write', async () => {
+  it('allows no write', async () => {
     const { store } = await launchWithFailedRead();
 
     await expect(store.runThunk(changeSettings({ accent: 'pink' }))).rejects.toThrow(
@@ -91,7 +91,7 @@ describe('a failed read', () => {
     );
   });
 
-  test('can be retried', async () => {
+  it('can be retried', async () => {
     const phone = await launchWithFailedRead();
 
     await phone.store.runThunk(loadData());
@@ -100,16 +100,16 @@ describe('a failed read', () => {
   });
 });
 
-test.each([
+it.each([
   ['2', 'unsupportedVersion'],
   ['x', 'unreadable'],
-])('a schemaVersion of %j sets loadStatus to %s', async (schemaVersion, expectedStatus) => {
+])('maps a schemaVersion of %j to the loadStatus %s', async (schemaVersion, expectedStatus) => {
   const { store } = await launchPhone(SAMPLE_DIARY, { schemaVersion });
 
   expect(selectLoadStatus(store.getState())).toBe(expectedStatus);
 });
 
-test('after a complete read, the sweep deletes only unreferenced photos', async () => {
+it('deletes only unreferenced photos after a complete read', async () => {
   const { services } = await launchPhone();
   await services.files.writeText(getPhotoPath(services.files, 'orphan.jpg'), 'Orphan');
 

@@ -77,7 +77,7 @@ describe('logging play', () => {
     expect(screen.getByLabelText(/^Otto, 10 of 20 minutes today/)).toBeOnTheScreen();
   });
 
-  it('refuses a start in the future', async () => {
+  it('rejects a start in the future', async () => {
     const services = await launchLogForm({ time: '2027-03-01T12:00' });
 
     await chooseDateOrTime('Start time', '12:06');
@@ -85,6 +85,21 @@ describe('logging play', () => {
 
     expect(screen.getByRole('alert')).toHaveTextContent(/in the future/);
     expect(await readStoredSessions(services)).toEqual([]);
+  });
+
+  it('plays the success haptic after a save', async () => {
+    // A new sticker plays the same haptic, so the cat already has the one that this save earns.
+    const award = {
+      id: 'award',
+      catId: 'miso',
+      stickerKey: 'firstPounce',
+      awardedAt: toInstant('2027-02-20T21:00'),
+    };
+    const { haptics } = await launchLogForm({ awards: [award] });
+
+    await pressButton('Save');
+
+    expect(haptics.playedEffects).toEqual(['success']);
   });
 
   it('saves once after a double press', async () => {
@@ -99,7 +114,7 @@ describe('logging play', () => {
     expect(await readStoredSessions(services)).toHaveLength(1);
   });
 
-  it('keeps the note and photo after a failed write, for another try', async () => {
+  it('keeps the note and photo for a retry after a failed write', async () => {
     const services = await launchLogForm();
     await enterText('Note', 'Caught it');
     await takePhoto();
@@ -114,7 +129,7 @@ describe('logging play', () => {
     expect(listFileNames(services)).toEqual([sessions[0].photoUri]);
   });
 
-  it('closes an unedited form without a question', async () => {
+  it('closes an unedited form without a confirmation', async () => {
     await launchLogForm();
 
     await pressButton('Close');
@@ -122,7 +137,7 @@ describe('logging play', () => {
     expect(screen.getByText('Today’s play')).toBeOnTheScreen();
   });
 
-  it('asks before it closes an edited form, and can keep the edits', async () => {
+  it('keeps the edits when the discard confirmation is cancelled', async () => {
     await launchLogForm();
     await enterText('Note', 'Caught it');
 
@@ -154,15 +169,23 @@ describe('the photo of a new session', () => {
     expect(listFileNames(services)).toEqual([]);
   });
 
-  it('is left out, with an explanation, when camera access is denied', async () => {
-    const services = await launchLogForm();
-    services.images.setNextPickStatus('denied');
+  it('shows a notice when camera access is denied', async () => {
+    const { images } = await launchLogForm();
+    images.setNextPickStatus('denied');
 
     await takePhoto();
 
     expect(screen.getByText('Photo access is off')).toBeOnTheScreen();
+  });
+
+  it('is omitted from the saved session when camera access is denied', async () => {
+    const services = await launchLogForm();
+    services.images.setNextPickStatus('denied');
+
+    await takePhoto();
     await pressButton('Cancel');
     await pressButton('Save');
+
     expect(await readStoredSessions(services)).toMatchObject([{ photoUri: null }]);
   });
 });

@@ -12,10 +12,15 @@ describe('stats', () => {
     ],
   };
 
-  it('show the top toy and the change against last week', async () => {
+  it('show the top toy', async () => {
     await launchTab('Stats', records);
 
     expect(screen.getByText('Laser')).toBeOnTheScreen();
+  });
+
+  it('show the change against last week', async () => {
+    await launchTab('Stats', records);
+
     expect(screen.getByText('25 min up on last week')).toBeOnTheScreen();
   });
 
@@ -27,12 +32,19 @@ describe('stats', () => {
     expect(screen.getByText('Miso 30 min, Otto 10 min')).toBeOnTheScreen();
   });
 
-  it('step to an earlier week, while the attention card keeps to the last 7 days', async () => {
+  it('show the totals of an earlier week', async () => {
     await launchTab('Stats', records);
 
     await pressButton('Previous week');
 
     expect(screen.getByLabelText('Miso: 15 min')).toBeOnTheScreen();
+  });
+
+  it('base the attention card on the last 7 days while an earlier week is shown', async () => {
+    await launchTab('Stats', records);
+
+    await pressButton('Previous week');
+
     expect(screen.getByText('10 min in the last 7 days')).toBeOnTheScreen();
   });
 
@@ -59,10 +71,15 @@ describe('stickers', () => {
     ],
   };
 
-  it('show the date when earned and the progress when locked', async () => {
+  it('show the date when earned', async () => {
     await launchTab('Stickers', records);
 
     expect(screen.getByText('Earned 20 Feb')).toBeOnTheScreen();
+  });
+
+  it('show the progress when locked', async () => {
+    await launchTab('Stickers', records);
+
     expect(screen.getByLabelText('Locked, 2 of 10')).toBeOnTheScreen();
   });
 

@@ -12,7 +12,7 @@ import {
 // Setting the clock without delivering leaves a notification pending, like a late Android alarm.
 
 describe('an overdue reminder', () => {
-  it.each(['18:00', '19:00'])('survives a rebuild at %s', async time => {
+  it.each(['18:00', '19:00'])('stays pending after a rebuild at %s', async time => {
     const { services, notifications, store } = await launchReminderStore();
     services.clock.setTime(toInstant(`2027-03-01T${time}`));
 
@@ -61,7 +61,7 @@ describe('an overdue reminder', () => {
 describe('an overdue nudge', () => {
   const prefs = [buildPrefs({ earlyNudge: true })];
 
-  it('survives a rebuild before its playtime', async () => {
+  it('stays pending after a rebuild before its playtime', async () => {
     const { services, notifications, store } = await launchReminderStore({ prefs });
     services.clock.setTime(toInstant('2027-03-01T17:59'));
 
@@ -70,7 +70,7 @@ describe('an overdue nudge', () => {
     expect(await listPendingTimes(notifications)).toContain('2027-03-01T17:50');
   });
 
-  it('is cancelled once its playtime has come', async () => {
+  it('is cancelled at its playtime', async () => {
     const { services, notifications, store } = await launchReminderStore({ prefs });
     services.clock.setTime(toInstant('2027-03-01T18:00'));
 
@@ -88,7 +88,7 @@ describe('an overdue snooze', () => {
     return { notifications, store };
   }
 
-  it('survives a rebuild', async () => {
+  it('stays pending after a rebuild', async () => {
     const { notifications, store } = await launchWithOverdueSnooze();
 
     await store.runThunk(syncNotifications());

@@ -68,7 +68,7 @@ describe('a snooze', () => {
     expect(await listSnoozeTimes(notifications)).toEqual(['2027-03-01T18:20']);
   });
 
-  it('moves to the end of the quiet hours that it would land in', async () => {
+  it('moves to the end of the quiet hours that contain its fire time', async () => {
     const { notifications, reminder } = await launchAtReminder({ settings: QUIET_SETTINGS });
 
     await notifications.pressAction(reminder.id, 'snooze');

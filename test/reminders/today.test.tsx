@@ -43,7 +43,7 @@ describe('the countdown', () => {
     expect(screen.getByText('Snoozed · 18:15')).toBeOnTheScreen();
   });
 
-  it('passes over a reminder and nudge that recent play skips', async () => {
+  it('ignores a reminder and nudge that recent play skips', async () => {
     const services = await launchApp({
       time: '2027-03-01T17:30',
       slots,

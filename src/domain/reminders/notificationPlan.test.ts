@@ -36,7 +36,7 @@ describe('nudges', () => {
     expect(listFireTimes(plan.slice(0, 2))).toEqual(['2027-03-01T23:50', '2027-03-02T00:05']);
   });
 
-  it('are dropped once their time has come', () => {
+  it('are dropped at their fire time', () => {
     const [nearest] = buildPlan({ prefs }, buildDeviceTime('2027-03-01T17:45'));
 
     expect(nearest).toMatchObject({ type: 'main', fireAt: toInstant('2027-03-01T18:00') });

@@ -151,7 +151,7 @@ describe('editSession', () => {
     expect(listAwards(store)).toContain('miso nightOwl');
   });
 
-  it('never takes a sticker back', async () => {
+  it('never revokes a sticker', async () => {
     const { store } = await launchWithSessions([session]);
     await store.runThunk(
       editSession(session.id, buildSessionInput('2027-03-01T04:00'), storedPhoto),

@@ -60,7 +60,7 @@ describe('layOutBars', () => {
 });
 
 describe('describeDayMinutes', () => {
-  it('says so when no cat played', () => {
+  it('returns "No play" when no cat played', () => {
     const { days, cats } = buildWeek([10]);
 
     expect(describeDayMinutes(days[0], cats)).toBe('No play');
