@@ -5,7 +5,7 @@ import {
   listPendingOfType,
   logSessionAt,
   TWO_CAT_RECORDS,
-} from './reminderHelpers';
+} from './reminderStore';
 
 describe('a delivered reminder', () => {
   it('replaces its nudge', async () => {

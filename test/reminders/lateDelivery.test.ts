@@ -7,7 +7,7 @@ import {
   listPendingTimes,
   logSessionAt,
   saveSlots,
-} from './reminderHelpers';
+} from './reminderStore';
 
 // Setting the clock without delivering leaves a notification pending, like a late Android alarm.
 

@@ -3,7 +3,7 @@ import { deleteCat } from '../../src/redux/thunks/cats';
 import { deleteSession } from '../../src/redux/thunks/sessionDeletion';
 import { buildSession, toInstant } from '../support/builders';
 import { launchStore } from '../support/launchStore';
-import { launchAtReminder, logSessionAt, TWO_CAT_RECORDS } from './reminderHelpers';
+import { launchAtReminder, logSessionAt, TWO_CAT_RECORDS } from './reminderStore';
 
 const COMBINED_RECORDS = { ...TWO_CAT_RECORDS, settings: { combineReminders: true } };
 

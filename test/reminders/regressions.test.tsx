@@ -10,7 +10,7 @@ import {
   stopApp,
 } from '../support/launchApp';
 import { chooseDateOrTime, enterText, openTab, pressButton } from '../support/userActions';
-import { listPendingTimes } from './reminderHelpers';
+import { listPendingTimes } from './reminderStore';
 
 describe('reminder times', () => {
   it('keep their wall-clock time when daylight saving time starts', async () => {

@@ -8,7 +8,7 @@ import {
   pressButton,
   pressControl,
 } from '../support/userActions';
-import { listPendingTimes, TWO_CAT_RECORDS } from './reminderHelpers';
+import { listPendingTimes, TWO_CAT_RECORDS } from './reminderStore';
 
 describe('the Schedule screen', () => {
   async function openSchedule(catName) {

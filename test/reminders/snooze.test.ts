@@ -8,7 +8,7 @@ import {
   logSessionAt,
   saveSlots,
   TWO_CAT_RECORDS,
-} from './reminderHelpers';
+} from './reminderStore';
 
 const QUIET_SETTINGS = { quietEnabled: true, quietStart: '18:10', quietEnd: '07:00' };
 

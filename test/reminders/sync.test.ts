@@ -11,7 +11,7 @@ import {
   logSessionAt,
   saveSlots,
   TWO_CAT_RECORDS,
-} from './reminderHelpers';
+} from './reminderStore';
 
 describe('a rebuild', () => {
   it('stores the id, slot, fire time and type of each notification', async () => {

@@ -12,7 +12,7 @@ import {
   runAndSettle,
 } from '../support/launchApp';
 import { pressButton, pressControl } from '../support/userActions';
-import { launchAtReminder, listPendingTimes, TWO_CAT_RECORDS } from './reminderHelpers';
+import { launchAtReminder, listPendingTimes, TWO_CAT_RECORDS } from './reminderStore';
 
 const slots = [buildSlot('18:00')];
 
