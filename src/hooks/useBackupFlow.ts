@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { showSuccessToast } from '../components/Toast/showToast';
-import { BackupError, getBackupProblem, type BackupProblem } from '../domain/backup/BackupError';
+import { getBackupProblem, type BackupProblem } from '../domain/backup/BackupError';
 import { createBackupFile, shareBackupFile, type BackupFile } from '../redux/thunks/backup';
 import { useStoreDispatch } from './store';
 

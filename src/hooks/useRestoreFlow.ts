@@ -1,7 +1,7 @@
 import { noop } from 'es-toolkit/function';
 import { useState } from 'react';
 import { showSuccessToast } from '../components/Toast/showToast';
-import { BackupError, getBackupProblem, type BackupProblem } from '../domain/backup/BackupError';
+import { getBackupProblem, type BackupProblem } from '../domain/backup/BackupError';
 import { selectSettings } from '../redux/selectors/settings';
 import { promptForNotifications } from '../redux/thunks/notificationPermission';
 import { cancelRestore, pickBackupFile, restoreBackup, stageBackup } from '../redux/thunks/restore';
