@@ -3,6 +3,7 @@ import { showSuccessToast } from '../components/Toast/showToast';
 import { getBackupProblem, type BackupProblem } from '../domain/backup/BackupError';
 import { createBackupFile, shareBackupFile, type BackupFile } from '../redux/thunks/backup';
 import { useStoreDispatch } from './store';
+import { useExclusiveTask } from './useExclusiveTask';
 
 type BackupStep =
   | { name: 'idle' }
@@ -46,5 +47,10 @@ export function useBackupFlow() {
     }
   }
 
-  return { step, createFile, shareFile, closeDialog };
+  return {
+    step,
+    createFile: useExclusiveTask(createFile),
+    shareFile: useExclusiveTask(shareFile),
+    closeDialog,
+  };
 }

@@ -1,3 +1,4 @@
+import { noop } from 'es-toolkit/function';
 import { useEffect, useState } from 'react';
 import type { DeliveryRestrictions } from '../types/services/notifications';
 import { useServices } from './useServices';
@@ -8,7 +9,9 @@ export function useDeliveryRestrictions(): DeliveryRestrictions | null {
   const [restrictions, setRestrictions] = useState<DeliveryRestrictions | null>(null);
 
   useEffect(() => {
-    const readRestrictions = () => systemSettings.getDeliveryRestrictions().then(setRestrictions);
+    // A failed read keeps the previous result until the next resume.
+    const readRestrictions = () =>
+      systemSettings.getDeliveryRestrictions().then(setRestrictions, noop);
     readRestrictions();
     return device.onResume(readRestrictions);
   }, [device, systemSettings]);

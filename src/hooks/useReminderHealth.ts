@@ -11,8 +11,7 @@ export function useReminderHealth() {
   const restrictions = useDeliveryRestrictions();
   // Battery optimization is not counted: it is Android's default, and most phones deliver under it.
   const problemCount = compact([
-    !notificationsGranted,
-    hasSchedulingFailed,
+    !notificationsGranted || hasSchedulingFailed,
     restrictions?.exactAlarmsAllowed === false,
     ...(restrictions?.blockedSounds ?? []),
   ]).length;

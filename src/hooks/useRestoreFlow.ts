@@ -7,6 +7,7 @@ import { promptForNotifications } from '../redux/thunks/notificationPermission';
 import { cancelRestore, pickBackupFile, restoreBackup, stageBackup } from '../redux/thunks/restore';
 import type { ExtractedBackup } from '../storage/backupArchive';
 import { useAppStore } from './store';
+import { useExclusiveTask } from './useExclusiveTask';
 
 type RestoreStep =
   | { name: 'idle' }
@@ -33,10 +34,6 @@ export function useRestoreFlow(onRestored?: () => void) {
   }
 
   async function pickFile() {
-    // No dialog covers the screen while a large picked file is copied.
-    if (isPicking) {
-      return;
-    }
     setIsPicking(true);
     try {
       const archivePath = await dispatch(pickBackupFile()).finally(() => setIsPicking(false));
@@ -72,5 +69,11 @@ export function useRestoreFlow(onRestored?: () => void) {
     }
   }
 
-  return { step, isPicking, pickFile, confirmRestore, closeDialog };
+  return {
+    step,
+    isPicking,
+    pickFile: useExclusiveTask(pickFile),
+    confirmRestore: useExclusiveTask(confirmRestore),
+    closeDialog,
+  };
 }

@@ -11,6 +11,7 @@ import type { Documents } from '../types/services/files';
 import { files, moveResultFile } from './files';
 import { toFilePath, toFileUri } from './fileUris';
 import { createPdf } from './pdf';
+import { waitForSheetDismissal } from './waitForSheetDismissal';
 
 /** An Android provider reports the MIME type that a file was received with, which varies. */
 const ARCHIVE_TYPES =
@@ -58,6 +59,7 @@ export const documents: Documents = {
       type: mimeType,
       failOnCancel: false,
     });
+    await waitForSheetDismissal();
     return success ? 'shared' : 'cancelled';
   },
 

@@ -10,6 +10,7 @@ import { PERMISSIONS, request, RESULTS } from 'react-native-permissions';
 import type { ImagePickResult, Images, ResizeOptions } from '../types/services/files';
 import { moveResultFile } from './files';
 import { toFilePath, toFileUri } from './fileUris';
+import { waitForSheetDismissal } from './waitForSheetDismissal';
 
 function toPickResult(response: ImagePickerResponse): ImagePickResult {
   const { assets, didCancel, errorCode, errorMessage } = response;
@@ -42,9 +43,12 @@ async function pickFromCamera(): Promise<ImagePickResult> {
 
 async function pickFromLibrary(): Promise<ImagePickResult> {
   // In the default representation mode, iOS returns HEIC bytes in a file named as a JPEG.
-  return toPickResult(
-    await launchImageLibrary({ mediaType: 'photo', assetRepresentationMode: 'compatible' }),
-  );
+  const response = await launchImageLibrary({
+    mediaType: 'photo',
+    assetRepresentationMode: 'compatible',
+  });
+  await waitForSheetDismissal();
+  return toPickResult(response);
 }
 
 async function resizeImage(

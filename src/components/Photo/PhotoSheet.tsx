@@ -2,8 +2,9 @@ import CameraIcon from 'lucide-react-native/icons/camera';
 import CameraOffIcon from 'lucide-react-native/icons/camera-off';
 import ImagesIcon from 'lucide-react-native/icons/images';
 import TrashIcon from 'lucide-react-native/icons/trash';
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { useAnnouncement } from '../../hooks/useAnnouncement';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { useServices } from '../../hooks/useServices';
 import { pickPhoto } from '../../storage/photoFiles';
 import type { PhotoDraft } from '../../types/photo';
@@ -36,7 +37,6 @@ interface Props {
 /** Stays open under the system picker, because iOS cannot present one from a closing modal. */
 export function PhotoSheet({ hasPhoto, onChange, onClose }: Props) {
   const services = useServices();
-  const isPickingRef = useRef(false);
   const [failure, setFailure] = useState<keyof typeof FAILURE_NOTICES>();
   useAnnouncement(failure && FAILURE_NOTICES[failure].title);
 
@@ -45,19 +45,14 @@ export function PhotoSheet({ hasPhoto, onChange, onClose }: Props) {
     onClose();
   }
 
-  async function pickFromSource(source: ImageSource) {
-    if (isPickingRef.current) {
-      return;
-    }
-    isPickingRef.current = true;
+  const pickFromSource = useExclusiveTask(async (source: ImageSource) => {
     const result = await pickPhoto(services, source).catch(() => ({ status: 'failed' as const }));
-    isPickingRef.current = false;
     if (result.status === 'picked') {
       applyPhoto({ kind: 'temporary', path: result.path });
     } else {
       setFailure(result.status === 'cancelled' ? undefined : result.status);
     }
-  }
+  });
 
   const settingsAction = {
     label: 'Open settings',

@@ -33,7 +33,11 @@ function listUnansweredTargets(
 }
 
 const requestSessionForm = createCommand(async (context, notification: ReminderNotification) => {
-  const { services, dispatch } = context;
+  const { services, getState, dispatch } = context;
+  // No navigator exists to handle the press while storage is unreadable.
+  if (getState().runtime.loadStatus !== 'ready') {
+    return;
+  }
   const reminderTargets = listUnansweredTargets(context, notification);
   const catIds = reminderTargets.map(target => target.catId);
   const startAt = toIsoDateTime(getPrefillTime(notification, readCurrentMinute(services.clock)));

@@ -1,7 +1,8 @@
-import { useRef, useState } from 'react';
+import { useState } from 'react';
 import { showErrorToast } from '../../components/Toast/showToast';
 import type { Journal } from '../../domain/journal/journal';
 import { useStoreDispatch } from '../../hooks/store';
+import { useExclusiveTask } from '../../hooks/useExclusiveTask';
 import { shareJournalCsv, shareJournalPdf } from '../../redux/thunks/journalExport';
 import { formatCount } from '../../utils/textFormats';
 
@@ -13,8 +14,6 @@ export function useJournalExport(journal: Journal) {
   const [runningFormat, setRunningFormat] = useState<ExportFormat | null>(null);
   const [failure, setFailure] = useState<{ format: ExportFormat; journal: Journal } | null>(null);
   const [pdfFraction, setPdfFraction] = useState(0);
-  // A second press can arrive before the render that sets `runningFormat`.
-  const isRunningRef = useRef(false);
 
   async function sharePdf() {
     setPdfFraction(0);
@@ -25,10 +24,6 @@ export function useJournalExport(journal: Journal) {
   }
 
   async function shareJournal(format: ExportFormat) {
-    if (isRunningRef.current) {
-      return;
-    }
-    isRunningRef.current = true;
     setRunningFormat(format);
     setFailure(null);
     try {
@@ -36,11 +31,10 @@ export function useJournalExport(journal: Journal) {
     } catch {
       setFailure({ format, journal });
     } finally {
-      isRunningRef.current = false;
       setRunningFormat(null);
     }
   }
 
   const failedFormat = failure?.journal === journal ? failure.format : null;
-  return { runningFormat, failedFormat, pdfFraction, shareJournal };
+  return { runningFormat, failedFormat, pdfFraction, shareJournal: useExclusiveTask(shareJournal) };
 }
