@@ -128,3 +128,10 @@ body > div:has([aria-modal]),
     display: none;
   }
 }
+
+/* A covered screen keeps its layout on a phone. Under `display: none`, the diary list would measure
+   every row as empty, mount them all and lose its scroll position. */
+#root [aria-hidden='true']:is([style*='display: none'], [style*='z-index: -1']) {
+  display: flex !important;
+  visibility: hidden;
+}

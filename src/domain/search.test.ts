@@ -1,4 +1,7 @@
+import fc from 'fast-check';
 import { buildSession } from '../../test/support/builders';
+import { MOOD_LABELS, TOY_LABELS } from '../constants/labels';
+import { MOODS, TOYS } from '../types/session';
 import { parseSearchWords, searchSessions } from './search';
 
 function listMatchingNotes(query, notes) {
@@ -36,4 +39,28 @@ describe('searchSessions', () => {
   it('returns the right session after a note with line breaks', () => {
     expect(listMatchingNotes('sofa', ['One\r\nTwo\nThree', 'Sofa', 'Curtain'])).toEqual(['Sofa']);
   });
+});
+
+it('agrees with a substring test of each session for any notes and words', () => {
+  const wordArbitrary = fc.constantFrom('happy', 'zoomies', 'ball', 'sofa', 'so', 'e', '\n');
+  const textArbitrary = fc.array(wordArbitrary, { maxLength: 3 }).map(words => words.join(' '));
+  const sessionArbitrary = fc.record({
+    note: textArbitrary,
+    toy: fc.constantFrom(...TOYS),
+    mood: fc.constantFrom(...MOODS),
+  });
+
+  fc.assert(
+    fc.property(fc.array(sessionArbitrary), textArbitrary, (sessions, query) => {
+      const words = parseSearchWords(query);
+      const expectedSessions = sessions.filter(({ note, toy, mood }) =>
+        words.every(word =>
+          `${note} ${TOY_LABELS[toy]} ${MOOD_LABELS[mood]}`.toUpperCase().includes(word),
+        ),
+      );
+
+      expect(searchSessions(sessions, words)).toEqual(expectedSessions);
+    }),
+    { seed: 1, numRuns: 500 },
+  );
 });

@@ -34,26 +34,29 @@ export const filterByCat = weakMapMemoize((sessions: readonly Session[], catId: 
   catId === null ? sessions : sessions.filter(session => session.catId === catId),
 );
 
-export const listCatSessions = weakMapMemoize((sessionsByMonth: SessionsByMonth, catId: string) =>
-  collectFromMonths(sessionsByMonth, sessions => filterByCat(sessions, catId)),
-);
+export function listCatSessions(sessionsByMonth: SessionsByMonth, catId: string): Session[] {
+  return collectFromMonths(sessionsByMonth, sessions => filterByCat(sessions, catId));
+}
 
 /** Returns each cat's distinct days in `sessions`, which is sorted newest first. */
 export const groupPlayDatesByCat = weakMapMemoize((sessions: readonly Session[]) => {
-  const datesByCat = new Map<string, LocalDate[]>();
+  // Searching a few ids is faster than hashing the id of every session.
+  const catIds: string[] = [];
+  const dateLists: LocalDate[][] = [];
   let date: LocalDate | undefined;
   sessions.forEach(({ catId, localStartAt }) => {
     if (date === undefined || localStartAt < date) {
       date = getLocalDate(localStartAt);
     }
-    const dates = datesByCat.get(catId);
+    const dates = dateLists[catIds.indexOf(catId)];
     if (dates === undefined) {
-      datesByCat.set(catId, [date]);
+      catIds.push(catId);
+      dateLists.push([date]);
     } else if (dates[dates.length - 1] !== date) {
       dates.push(date);
     }
   });
-  return datesByCat;
+  return new Map(catIds.map((catId, index) => [catId, dateLists[index]]));
 });
 
 export function listSessionsInRange(

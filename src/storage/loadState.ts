@@ -10,6 +10,7 @@ import {
   snoozeSchema,
   timerSchema,
 } from '../domain/recordSchemas';
+import { groupPlayDatesByCat } from '../domain/sessionQueries';
 import type { AppData } from '../types/appData';
 import type { KeyValueStorage } from '../types/services/keyValueStorage';
 import type { Session } from '../types/session';
@@ -73,6 +74,8 @@ export async function loadState(storage: KeyValueStorage): Promise<LoadedState> 
       unreadableKeys.push(key);
     } else if (sessions.length > 0) {
       sessionsByMonth[parseMonthKey(key)] = sessions;
+      // Today's streaks need this memoized result. It is cheapest while the month is in the CPU cache.
+      groupPlayDatesByCat(sessions);
     }
   }
   return { data: { ...parseCollections(values), sessionsByMonth }, unreadableKeys };

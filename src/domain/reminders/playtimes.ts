@@ -1,5 +1,6 @@
 import { sortBy, uniqBy } from 'es-toolkit/array';
 import { memoize } from 'es-toolkit/function';
+import { weakMapMemoize } from 'reselect';
 import { HOUR_MS } from '../../constants/durations';
 import type { AppData } from '../../types/appData';
 import type { PlayTimer } from '../../types/playTimer';
@@ -63,22 +64,27 @@ export function listPlayStartsNear(data: AppData, date: LocalDate): PlayStart[] 
 }
 
 /** Returns the playtimes on `date` outside quiet hours, earliest first, one per cat and instant. */
-export function listPlaytimesOn(data: AppData, date: LocalDate, timeZone: string): Playtime[] {
-  const weekday = getWeekday(date);
-  // Zone conversion dominates the cost, and cats tend to share their times.
-  const resolveInstant = memoize((time: TimeOfDay) => {
-    const timestamp = toTimestamp(joinDateAndTime(date, time), timeZone);
-    return isSuppressedAt(timestamp, data.settings, timeZone) ? null : toIsoDateTime(timestamp);
-  });
-  const playtimes = listActiveSlots(data)
-    .filter(slot => slot.weekdays.includes(weekday))
-    .flatMap(({ id, catId, time }) => {
-      const playtimeAt = resolveInstant(time);
-      return playtimeAt === null ? [] : [{ catId, slotId: id, playtimeAt }];
+export const listPlaytimesOn = weakMapMemoize(
+  (data: AppData, date: LocalDate, timeZone: string): Playtime[] => {
+    const weekday = getWeekday(date);
+    // Zone conversion dominates the cost, and cats tend to share their times.
+    const resolveInstant = memoize((time: TimeOfDay) => {
+      const timestamp = toTimestamp(joinDateAndTime(date, time), timeZone);
+      return isSuppressedAt(timestamp, data.settings, timeZone) ? null : toIsoDateTime(timestamp);
     });
-  const distinctPlaytimes = uniqBy(playtimes, ({ catId, playtimeAt }) => `${catId} ${playtimeAt}`);
-  return sortBy(distinctPlaytimes, ['playtimeAt']);
-}
+    const playtimes = listActiveSlots(data)
+      .filter(slot => slot.weekdays.includes(weekday))
+      .flatMap(({ id, catId, time }) => {
+        const playtimeAt = resolveInstant(time);
+        return playtimeAt === null ? [] : [{ catId, slotId: id, playtimeAt }];
+      });
+    const distinctPlaytimes = uniqBy(
+      playtimes,
+      ({ catId, playtimeAt }) => `${catId} ${playtimeAt}`,
+    );
+    return sortBy(distinctPlaytimes, ['playtimeAt']);
+  },
+);
 
 /**
  * Returns the playtimes that get a reminder, earliest first, for 14 days from now or from the end of
