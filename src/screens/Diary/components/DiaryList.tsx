@@ -86,6 +86,7 @@ export function DiaryList({ catId, query, endDate, header, emptyState }: Props) 
       ref={listRef}
       testID="diary-list"
       data={rows}
+      drawDistance={250}
       getItemType={getRowType}
       keyExtractor={getRowKey}
       renderItem={renderRow}
