@@ -5,10 +5,21 @@ import { createStylesHook } from '../hooks/createStylesHook';
 export const useStyles = createStylesHook(({ colors }) => ({
   container: {
     position: 'absolute',
-    left: 14,
-    right: 14,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    paddingHorizontal: 14,
     alignItems: 'center',
     pointerEvents: 'box-none',
+  },
+  // Hides scrolled content between the bar and the bottom of the screen.
+  backdrop: {
+    position: 'absolute',
+    top: TAB_BAR_HEIGHT / 2,
+    left: 0,
+    right: 0,
+    bottom: 0,
+    backgroundColor: colors.page,
   },
   bar: {
     flexDirection: 'row',
