@@ -54,17 +54,15 @@ export function PhotoSheet({ hasPhoto, onChange, onClose }: Props) {
     }
   });
 
-  const settingsAction = {
-    label: 'Open settings',
-    onPress: services.systemSettings.openAppSettings,
-  };
   return (
     <Sheet title={hasPhoto ? 'Change the photo' : 'Add a photo'} onClose={onClose}>
-      {failure && (
-        <NoticeBanner
-          {...FAILURE_NOTICES[failure]}
-          icon={CameraOffIcon}
-          action={failure === 'denied' ? settingsAction : undefined}
+      {failure && <NoticeBanner {...FAILURE_NOTICES[failure]} icon={CameraOffIcon} />}
+      {failure === 'denied' && (
+        <Button
+          label="Open settings"
+          variant="tinted"
+          isCompact
+          onPress={services.systemSettings.openAppSettings}
         />
       )}
       <Card hasListRows>
