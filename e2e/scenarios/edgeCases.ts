@@ -81,3 +81,16 @@ export async function visitStorageProblems({ page, preview, inspectState }) {
   await inspectState('loading');
   await restart;
 }
+
+export async function visitOverlongTimer({ page, preview, inspectState }) {
+  await preview.setTime('2027-01-14T20:05:00Z');
+  await preview.loadData(ONE_CAT_RECORDS);
+  await inspectState('playtime-due');
+  await pressButton(page, 'Start timer');
+  await page.getByRole('timer').waitFor();
+  await preview.setTime('2027-01-15T00:15:00Z');
+  await inspectState('timer');
+  await pressButton(page, 'Finish');
+  await page.getByText('How long did you really play?').waitFor();
+  await inspectState('form');
+}
